@@ -1,0 +1,1 @@
+export type { Database, Sql, SqlValue } from './sql';
