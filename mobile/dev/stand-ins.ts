@@ -22,6 +22,7 @@ import { createSecureStore } from './secure-store';
 import { createServer } from './server';
 import { createSharing } from './sharing';
 import { createSpeech } from './speech';
+import { createSplash } from './splash';
 
 export interface StandInOptions extends Pick<Server, 'fetch' | 'WebSocket'> {
   apiUrl: string;
@@ -64,5 +65,6 @@ export function createStandIns(options: StandInOptions) {
     server: createServer({ url: apiUrl, fetch, WebSocket }, network),
     sharing: createSharing(),
     speech: createSpeech(),
+    splash: createSplash(),
   } satisfies Services;
 }

@@ -18,6 +18,7 @@ import type { SecureStore } from './secure-store';
 import type { Server } from './server';
 import type { Sharing } from './sharing';
 import type { Speech } from './speech';
+import type { Splash } from './splash';
 import type { Database } from './sql';
 
 /** All that the app asks of the phone. Only types are imported here, so no native code loads. */
@@ -43,6 +44,7 @@ export interface Services {
   server: Server;
   sharing: Sharing;
   speech: Speech;
+  splash: Splash;
 }
 
 const ServicesContext = createContext<Services | null>(null);
