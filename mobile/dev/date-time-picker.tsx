@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, useColorScheme } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { z } from 'zod';
 import type { DateTimePickerProps } from '../src/device/date-time-picker';
+import { MIN_TARGET, radius, space, typeScale, useTheme } from '../src/ui/theme';
 
 /** A field to type the wall value into. Like a real picker, it gives only values that exist. */
 export function DateTimePicker(props: DateTimePickerProps) {
   const [unfinished, setUnfinished] = useState<string | null>(null);
-  const isDark = useColorScheme() === 'dark';
+  const { colors } = useTheme();
 
   function type(text: string) {
     const isFinished = canBePicked(text, props);
@@ -20,7 +21,7 @@ export function DateTimePicker(props: DateTimePickerProps) {
       value={unfinished ?? props.value}
       onChangeText={type}
       onBlur={() => setUnfinished(null)}
-      style={[styles.field, isDark ? styles.dark : styles.light]}
+      style={[styles.field, { backgroundColor: colors.sunken, color: colors.ink }]}
     />
   );
 }
@@ -32,7 +33,11 @@ function canBePicked(text: string, { mode, minimumDate, maximumDate }: DateTimeP
 }
 
 const styles = StyleSheet.create({
-  field: { width: '100%', minHeight: 48, borderRadius: 10, paddingHorizontal: 14, fontSize: 17 },
-  light: { backgroundColor: '#7676801F', color: '#172422' },
-  dark: { backgroundColor: '#7676803D', color: '#FFFFFF' },
+  field: {
+    ...typeScale.body,
+    width: '100%',
+    minHeight: MIN_TARGET,
+    borderRadius: radius.control,
+    paddingHorizontal: space.lg,
+  },
 });

@@ -1,6 +1,6 @@
-import type { ComponentType, Ref } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
-import type { Permission } from './permission';
+import { lazy, Suspense, type ComponentType, type Ref } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { toPermission, type Permission } from './permission';
 
 export interface CameraHandle {
   /** The URI of a temporary original, for `cardPhotos.keep`. */
@@ -22,3 +22,33 @@ export interface Camera {
   /** The viewfinder alone. Show it once permission is granted. */
   View: ComponentType<CameraViewProps>;
 }
+
+const library = () => import('react-native-vision-camera');
+const Viewfinder = lazy(() => import('./viewfinder'));
+
+function CameraView(props: CameraViewProps) {
+  return (
+    <Suspense fallback={<View style={props.style} />}>
+      <Viewfinder {...props} />
+    </Suspense>
+  );
+}
+
+async function permission(): Promise<Permission> {
+  const { VisionCamera } = await library();
+  const status = VisionCamera.cameraPermissionStatus;
+  return toPermission({
+    granted: status === 'authorized',
+    canAskAgain: status === 'not-determined',
+  });
+}
+
+export const camera: Camera = {
+  permission,
+  requestPermission: async () => {
+    const { VisionCamera } = await library();
+    await VisionCamera.requestCameraPermission();
+    return permission();
+  },
+  View: CameraView,
+};

@@ -1,4 +1,13 @@
-import type { NotificationAccess } from './notifications';
+import { CHANNELS } from '@companion/core/notices';
+import * as Notifications from 'expo-notifications';
+import { clock } from './clock';
+import {
+  accessTo,
+  isReminder,
+  listenForTaps,
+  REMINDER_DATA,
+  type NotificationAccess,
+} from './notifications';
 import type { Subscribe } from './subscription';
 
 export interface Reminder {
@@ -24,3 +33,45 @@ export interface Reminders extends NotificationAccess {
   /** Gives the reminder's id. */
   onTapped: Subscribe<string>;
 }
+
+async function schedule({ id, at, title, body }: Reminder) {
+  try {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: {
+        title,
+        body,
+        data: REMINDER_DATA,
+        sound: true,
+        interruptionLevel: 'timeSensitive',
+      },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: CHANNELS.reminders,
+        delivery: 'alarmClock',
+      },
+    });
+  } catch (error) {
+    // Android drops a time that has just passed, but iOS rejects it.
+    if (at > clock.now()) throw error;
+  }
+}
+
+export const reminders: Reminders = {
+  ...accessTo(CHANNELS.reminders),
+  exactAlarmsAllowed: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
+  requestExactAlarms: async () => (await Notifications.requestExactAlarmPermissionsAsync()).granted,
+  schedule,
+  scheduledIds: async () => {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return requests.map(({ identifier }) => identifier);
+  },
+  cancel: Notifications.cancelScheduledNotificationAsync,
+  displayedIds: async () => {
+    const notifications = await Notifications.getPresentedNotificationsAsync();
+    return notifications.map(({ request }) => request.identifier);
+  },
+  dismiss: Notifications.dismissNotificationAsync,
+  onTapped: (listener) => listenForTaps(isReminder, ({ request }) => listener(request.identifier)),
+};

@@ -1,0 +1,28 @@
+import { useImperativeHandle, useSyncExternalStore } from 'react';
+import { Camera, usePhotoOutput } from 'react-native-vision-camera';
+import { appState } from './app-state';
+import type { CameraViewProps } from './camera';
+
+export default function Viewfinder({ ref, style, onReady, onError }: CameraViewProps) {
+  const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+  const inForeground = useSyncExternalStore(appState.onChange, appState.isInForeground);
+
+  useImperativeHandle(ref, () => ({
+    takePhoto: async () => {
+      const { filePath } = await photoOutput.capturePhotoToFile({}, {});
+      return `file://${filePath}`;
+    },
+  }));
+
+  return (
+    <Camera
+      style={style}
+      device="back"
+      outputs={[photoOutput]}
+      isActive={inForeground}
+      enableNativeTapToFocusGesture
+      onStarted={onReady}
+      onError={onError}
+    />
+  );
+}
