@@ -134,6 +134,8 @@ export default defineConfig(
       'import/no-unresolved': 'off',
     },
   },
+  // Node runs this file, so the bundler's limits on reading process.env don't apply.
+  { files: ['mobile/app.config.ts'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   {
     files: ['**/*.{js,cjs,mjs}'],
     languageOptions: {
