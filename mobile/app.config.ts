@@ -1,14 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
-const {
-  APP_ID = 'org.example.carecompanion',
-  EAS_BUILD_PROFILE = 'development',
-  EAS_PROJECT_ID,
-  EXPO_PUBLIC_API_URL,
-  GOOGLE_SERVICES_JSON,
-} = process.env;
+const APP_ID = process.env.APP_ID ?? 'org.example.carecompanion';
+const isRelease = (process.env.EAS_BUILD_PROFILE ?? 'development') !== 'development';
 
-if (EAS_BUILD_PROFILE !== 'development' && !EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
   throw new Error("A release needs the server's https:// address in EXPO_PUBLIC_API_URL.");
 }
 
@@ -43,7 +38,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales: { en: { ios: english }, es: { ios: spanish } },
-  extra: { eas: { projectId: EAS_PROJECT_ID } },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
@@ -52,7 +47,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND },
     allowBackup: false,
     permissions: ['android.permission.CAMERA', 'android.permission.SCHEDULE_EXACT_ALARM'],

@@ -1,4 +1,6 @@
+const { getConfig } = require('@lingui/conf');
+
 module.exports = {
   presets: ['babel-preset-expo'],
-  plugins: ['@lingui/babel-plugin-lingui-macro'],
+  plugins: [['@lingui/babel-plugin-lingui-macro', { linguiConfig: getConfig({ cwd: __dirname }) }]],
 };

@@ -1,3 +1,4 @@
+import type { Alarm } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { hasCode } from './error-code';
 import { toPermission, type Permission } from './permission';
@@ -28,6 +29,11 @@ const EVENT_NOT_FOUND = ['ERR_EVENT_NOT_FOUND', 'E_EVENT_NOT_FOUND'];
 
 function toDetails({ title, place, startAt, endAt, timeZone }: CalendarEvent) {
   return { title, location: place ?? '', startDate: startAt, endDate: endAt, timeZone };
+}
+
+/** iOS clears what an update leaves out, and the user may have added these in their calendar. */
+function usersAdditions({ alarms, notes }: { alarms: Alarm[] | null; notes: string | null }) {
+  return Platform.OS === 'ios' ? { alarms: alarms ?? [], notes: notes ?? '' } : {};
 }
 
 async function chooseCalendar() {
@@ -66,10 +72,7 @@ export const calendar: Calendar = {
     const { updateEventAsync } = await library();
     const existing = await findEvent(id);
     if (!existing) return 'gone';
-    // iOS clears what an update leaves out, and the user may have added these in their calendar.
-    const kept =
-      Platform.OS === 'ios' ? { alarms: existing.alarms ?? [], notes: existing.notes || '' } : {};
-    await updateEventAsync(id, { ...kept, ...toDetails(event) });
+    await updateEventAsync(id, { ...usersAdditions(existing), ...toDetails(event) });
     return 'updated';
   },
   remove: async (id) => {

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { push } from './push';
 import { reminders } from './reminders';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
 jest.mock('expo-network', () => ({ getNetworkStateAsync: async () => ({ isConnected: true }) }));
 

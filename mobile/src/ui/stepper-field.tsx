@@ -30,7 +30,7 @@ export function StepperField<Values extends FieldValues>({
   const { t } = useLingui();
   const { colors } = useTheme();
   const { value, onChange, focusRef, error } = useField(control, name);
-  const current = Number(value ?? min);
+  const current: number = value ?? min;
 
   function move(by: number) {
     const next = Math.min(max, Math.max(min, current + by));

@@ -16,7 +16,7 @@ export function TextField<Values extends FieldValues>({
     <TextInput
       {...input}
       ref={focusRef}
-      value={String(value ?? '')}
+      value={asText(value)}
       error={error}
       onChangeText={(text) => {
         onChange(text);
@@ -28,4 +28,8 @@ export function TextField<Values extends FieldValues>({
       }}
     />
   );
+}
+
+function asText(value: string | number | null | undefined): string {
+  return String(value ?? '');
 }

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import {
+  date,
+  id,
+  instant,
+  requiredText,
+  sentDate,
+  sentId,
+  sentInstant,
+  wallTime,
+} from './fields.ts';
+import { doseText, medicationName, MISSED_AFTER_MIN } from './medications.ts';
+
+export const doseStatus = z.enum(['pending', 'taken', 'missed', 'skipped']);
+export type DoseStatus = z.output<typeof doseStatus>;
+
+export const doseSchema = z.object({
+  id: sentId,
+  relativeId: sentId,
+  medicationId: sentId,
+  scheduledAt: sentInstant,
+  localDate: sentDate,
+  localTime: z.string(),
+  name: z.string(),
+  doseText: z.string(),
+  missedAfterMin: z.number(),
+  asNeeded: z.boolean(),
+  status: doseStatus,
+  confirmedAt: sentInstant.nullable(),
+  source: z.enum(['relative', 'caregiver']).nullable(),
+  markedBy: sentId.nullable().describe('The caregiver who marked it taken or skipped.'),
+  markedByName: z.string().nullable(),
+  skipReason: z.string().nullable(),
+});
+export type Dose = z.output<typeof doseSchema>;
+
+/** What the relative's screen showed at the tap, in case the plan has changed since. */
+export const shownDoseSchema = z.object({
+  medicationId: id,
+  scheduledAt: instant,
+  localDate: date,
+  localTime: wallTime,
+  name: medicationName,
+  doseText,
+  missedAfterMin: z.int().min(MISSED_AFTER_MIN.least).max(MISSED_AFTER_MIN.most),
+});
+export type ShownDose = z.output<typeof shownDoseSchema>;
+
+export const confirmationSchema = z.object({
+  confirmedAt: instant,
+  shown: shownDoseSchema.optional(),
+});
+export type Confirmation = z.output<typeof confirmationSchema>;
+
+export const skipSchema = z.object({ reason: requiredText(120) });
+
+export const asNeededDoseSchema = z.object({ id: id.optional(), confirmedAt: instant });

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { instant, language, optionalText } from './fields.ts';
+
+/** What the relative's phone says of itself at the end of each sync. */
+export const phoneReportSchema = z.object({
+  planVersion: z.int32().min(0).describe('Of the plan that it holds and has set reminders for.'),
+  remindersAllowed: z.boolean(),
+  exactAlarmsAllowed: z.boolean(),
+  remindersUntil: instant.nullable().describe('The last dose time that has a reminder of its own.'),
+  clock: instant.describe('The time by its own clock.'),
+  utcOffsetMin: z.int().min(-1080).max(1080),
+  language,
+  pushToken: optionalText(200).describe('Null keeps the token that was last reported.'),
+});
+export type PhoneReport = z.output<typeof phoneReportSchema>;

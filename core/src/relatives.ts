@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { id, phoneNumber, requiredText, sentId, sentInstant, timeZone } from './fields.ts';
+import { glucoseUnit } from './readings.ts';
+
+export const relativeInputSchema = z.object({
+  id: id.optional(),
+  displayName: requiredText(40),
+  timeZone,
+  phone: phoneNumber,
+  glucoseUnit: glucoseUnit.default('mg/dL'),
+  speaksDoses: z.boolean().default(false),
+});
+export type RelativeInput = z.output<typeof relativeInputSchema>;
+
+export const relativeSchema = z.object({
+  id: sentId,
+  /** The owner. */
+  caregiverId: sentId,
+  displayName: z.string(),
+  timeZone: z.string(),
+  phone: z.string().nullable(),
+  glucoseUnit,
+  speaksDoses: z.boolean(),
+  createdAt: sentInstant,
+  /** Set while every medication is on hold, as for a hospital stay. */
+  heldSince: sentInstant.nullable(),
+  /** Whether the caregiver who asks is the owner. */
+  isOwner: z.boolean(),
+  /** Whether the caregiver who asks has muted "Taken" for this relative. */
+  mutesTaken: z.boolean(),
+});
+export type Relative = z.output<typeof relativeSchema>;

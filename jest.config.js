@@ -1,0 +1,1 @@
+export { default } from './mobile/jest.config.js';

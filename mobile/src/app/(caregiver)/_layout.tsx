@@ -1,0 +1,3 @@
+export { CaregiverLayout as default } from '@/features/navigation/caregiver-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

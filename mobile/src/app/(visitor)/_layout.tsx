@@ -1,0 +1,3 @@
+export { PlainStack as default } from '@/features/navigation/plain-stack';
+
+export const unstable_settings = { anchor: 'start' };

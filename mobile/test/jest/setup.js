@@ -1,0 +1,19 @@
+import { beforeEach, jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// A real server answers when it likes, outside any act(). Tests wait with findBy… and waitFor.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

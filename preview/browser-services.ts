@@ -1,0 +1,35 @@
+import { SECOND } from '@companion/core/durations';
+import { createBrowserDatabase } from '@companion/mobile/dev/browser-database';
+import { createBrowserSecureStore } from '@companion/mobile/dev/browser-secure-store';
+import { createStandIns } from '@companion/mobile/dev/stand-ins';
+
+import { openStorage } from '@/storage/open-storage';
+import { storeSession } from '@/storage/stored-session';
+
+import type { PhoneSettings } from './phone-settings';
+
+export async function createBrowserServices({ name, language }: PhoneSettings) {
+  const standIns = createStandIns({
+    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
+    database: createBrowserDatabase(name),
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    language,
+    fetch,
+    WebSocket,
+  });
+  const services = { ...standIns, secureStore: createBrowserSecureStore(name) };
+
+  setInterval(services.clock.tick, 5 * SECOND);
+  addEventListener('offline', services.network.goOffline);
+  addEventListener('online', services.network.goOnline);
+
+  // `?token=` or `?deviceToken=` opens a phone that is already signed in or linked.
+  const query = new URLSearchParams(location.search);
+  const token = query.get('token');
+  const deviceToken = query.get('deviceToken');
+  await openStorage(services);
+  if (token) await storeSession(services.secureStore, { kind: 'caregiver', token });
+  if (deviceToken) await storeSession(services.secureStore, { kind: 'relative', deviceToken });
+
+  return services;
+}

@@ -1,0 +1,29 @@
+import { spawn, type SpawnOptions } from 'node:child_process';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+export function startExpo(
+  workspace: 'mobile' | 'preview',
+  { port, apiUrl }: { port: string; apiUrl: string },
+  options: Pick<SpawnOptions, 'stdio'>,
+) {
+  const reach = workspace === 'mobile' ? '--dev-client' : '--localhost';
+  return spawn(process.execPath, [expoCli, 'start', reach, '--port', port], {
+    ...options,
+    cwd: path.join(import.meta.dirname, '..', workspace),
+    env: { ...process.env, NODE_ENV: 'development', EXPO_PUBLIC_API_URL: apiUrl },
+  });
+}
+
+/** Asks until the address answers, or gives false once `signal` aborts. */
+export async function comesUp(url: string, signal: AbortSignal): Promise<boolean> {
+  while (!signal.aborted) {
+    const response = await fetch(url, { signal }).catch(() => null);
+    if (response?.ok) return true;
+    await sleep(200);
+  }
+  return false;
+}

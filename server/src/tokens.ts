@@ -1,0 +1,23 @@
+import { createHmac, hash, randomBytes } from 'node:crypto';
+
+import type { Config } from './config.ts';
+
+const PREFIXES = { session: 'cs_', device: 'dv_' };
+
+/** The prefix tells an unknown phone, which must wipe itself, from an unknown session. */
+export function newToken(kind: keyof typeof PREFIXES): string {
+  return PREFIXES[kind] + randomBytes(32).toString('base64url');
+}
+
+export function isSessionToken(token: string): boolean {
+  return token.startsWith(PREFIXES.session);
+}
+
+export function hashToken(token: string): Buffer {
+  return hash('sha256', token, 'buffer');
+}
+
+/** For secrets short enough to try one by one: without the key, a leaked table gives none away. */
+export function keyedHash(config: Config, secret: string): Buffer {
+  return createHmac('sha256', config.APP_SECRET).update(secret).digest();
+}
