@@ -8,9 +8,9 @@ import { storeSession } from '@/storage/stored-session';
 
 import type { PhoneSettings } from './phone-settings';
 
-export async function createBrowserServices({ name, language }: PhoneSettings) {
+export async function createBrowserServices({ name, language, apiUrl }: PhoneSettings) {
   const standIns = createStandIns({
-    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000',
+    apiUrl,
     database: createBrowserDatabase(name),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     language,
