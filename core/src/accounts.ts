@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { language, requiredText, sentId, sentInstant, storableString } from './fields.ts';
 
 export const CONSENT_TEXT_VERSION = 1;
+export const MAILED_CODE_MINUTES = 30;
 
 export const email = z.string().trim().toLowerCase().min(1).max(254).pipe(z.email());
 export const newPassword = storableString.min(8).max(200);
@@ -14,6 +15,8 @@ export const registrationSchema = z.object({
   displayName: requiredText(40),
   language: language.default('en'),
 });
+
+export const passwordCheckSchema = z.object({ password });
 
 export const tokenSchema = z.object({ token: z.string() });
 
