@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { language, optionalText, sentDate, sentId, sentInstant, timeZone } from './fields.ts';
+
 /** Android freezes a channel's settings when it is made, so a change of sound needs a new id. */
 export const CHANNELS = { reminders: 'reminders-1', alerts: 'alerts-1', updates: 'updates-1' };
 
@@ -12,3 +14,33 @@ export const noticeType = z.enum([
   'phone_silent',
 ]);
 export type NoticeType = z.output<typeof noticeType>;
+
+export const noticeSchema = z.object({
+  id: z.number(),
+  title: z.string(),
+  body: z.string(),
+  data: z.object({
+    type: noticeType,
+    relativeId: sentId,
+    doseId: sentId.nullable(),
+    localDate: sentDate.nullable().describe("The relative's date of that dose."),
+  }),
+  createdAt: sentInstant,
+  isNews: z.boolean().describe('False if the recipient did it or muted it, or it no longer holds.'),
+});
+export type Notice = z.output<typeof noticeSchema>;
+
+export const NOTICES_AT_ONCE = 500;
+
+export const acknowledgementSchema = z.object({
+  ids: z.int().positive().array().max(NOTICES_AT_ONCE),
+});
+
+export const pushRegistrationSchema = z.object({
+  token: optionalText(200).describe('Null keeps the token that was last registered.'),
+  language,
+  // A zone that the server doesn't know must not cost a caregiver their alerts.
+  timeZone: timeZone.nullable().default(null).catch(null),
+  twelveHourClock: z.boolean().default(false),
+});
+export type PushRegistration = z.output<typeof pushRegistrationSchema>;

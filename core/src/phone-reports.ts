@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instant, language, optionalText } from './fields.ts';
+import { instant, language, optionalText, sentInstant } from './fields.ts';
 
 /** What the relative's phone says of itself at the end of each sync. */
 export const phoneReportSchema = z.object({
@@ -14,3 +14,21 @@ export const phoneReportSchema = z.object({
   pushToken: optionalText(200).describe('Null keeps the token that was last reported.'),
 });
 export type PhoneReport = z.output<typeof phoneReportSchema>;
+
+/** What can keep a reminder from ringing, the gravest first. */
+export const phoneConcern = z.enum([
+  'not_linked',
+  'silent',
+  'reminders_off',
+  'old_plan',
+  'clock_off',
+  'reminders_late',
+  'zone_off',
+]);
+export type PhoneConcern = z.output<typeof phoneConcern>;
+
+export const phoneStatusSchema = z.object({
+  lastHeardAt: sentInstant.nullable().describe('Null while no phone is linked.'),
+  concerns: phoneConcern.array().describe('The gravest first. Empty when all is well.'),
+});
+export type PhoneStatus = z.output<typeof phoneStatusSchema>;

@@ -22,6 +22,52 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on notices (caregiver_id) where caregiver_id is not null;
     create index on notices (device_id) where device_id is not null;
     create index on notices (medication_id) where medication_id is not null;
-    create index on notices (push_due_at) where push_due_at is not null;
+    create index missed_first on notices ((type <> 'dose_missed'), push_due_at)
+      where push_due_at is not null;
+    create index on notices (relative_id) where push_due_at is not null;
+
+    create table notice_formats (
+      caregiver_id uuid primary key references caregivers on delete cascade,
+      time_zone text,
+      twelve_hour_clock boolean not null
+    );
+
+    create table push_tokens (
+      token text primary key,
+      caregiver_id uuid references caregivers on delete cascade,
+      session_id uuid references sessions on delete set null,
+      device_id uuid references devices on delete cascade,
+      registered_at timestamptz not null,
+      check (num_nonnulls(caregiver_id, device_id) = 1)
+    );
+    create index on push_tokens (caregiver_id);
+    create index on push_tokens (session_id);
+    create index on push_tokens (device_id);
+
+    create table push_tickets (
+      id text primary key,
+      token text not null references push_tokens on delete cascade,
+      sent_at timestamptz not null
+    );
+    create index on push_tickets (token);
+    create index on push_tickets (sent_at);
+
+    create table phone_reports (
+      device_id uuid primary key references devices on delete cascade,
+      plan_version integer not null,
+      reminders_allowed boolean not null,
+      exact_alarms_allowed boolean not null,
+      reminders_until timestamptz,
+      clock_is_off boolean not null,
+      utc_offset_min integer not null,
+      language text not null
+    );
+
+    alter table devices
+      add heard_at timestamptz,
+      add silence_noticed boolean not null default false,
+      add wake_attempts integer not null default 0;
+    create index on devices (coalesce(heard_at, linked_at))
+      where revoked_at is null and not silence_noticed;
   `.execute(db);
 }

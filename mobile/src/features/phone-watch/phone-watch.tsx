@@ -1,0 +1,58 @@
+import { dialableNumber } from '@companion/core/fields';
+import type { PhoneConcern } from '@companion/core/phone-reports';
+import { useLingui } from '@lingui/react/macro';
+import { useRouter } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+
+import { useServices } from '@/device/services';
+import { useRelative } from '@/features/relatives/current-relative';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { useFormat } from '@/ui/use-format';
+import { useNow } from '@/ui/use-now';
+
+import { concernTexts } from './concern-texts';
+import { usePhoneStatus } from './queries';
+
+/** Says what may keep the relative's phone from ringing. When all is well it shows nothing. */
+export function PhoneWatch() {
+  const { t } = useLingui();
+  const relative = useRelative();
+  const format = useFormat(relative.timeZone);
+  const now = useNow();
+  const status = usePhoneStatus().data;
+  if (!status) return null;
+
+  const texts = concernTexts({
+    name: relative.displayName,
+    when: format.moment(status.lastHeardAt ?? now, now),
+    city: format.city(),
+  });
+
+  return status.concerns.map((concern, place) => (
+    <Banner
+      key={concern}
+      tone={concern === 'not_linked' ? 'brand' : 'warning'}
+      icon={Smartphone}
+      title={t(texts[concern].title)}
+      text={t(texts[concern].advice)}
+    >
+      {place === 0 && <Remedy concern={concern} />}
+    </Banner>
+  ));
+}
+
+function Remedy({ concern }: { concern: PhoneConcern }) {
+  const { t } = useLingui();
+  const { links } = useServices();
+  const router = useRouter();
+  const { phone } = useRelative();
+
+  if (concern === 'not_linked') {
+    return <Button label={t`Link the phone`} onPress={() => router.push('/relative/link')} />;
+  }
+  if (!phone) return null;
+  const call = () => links.open(`tel:${dialableNumber(phone)}`);
+  return <Button variant="secondary" icon={Phone} label={t`Call`} onPress={call} />;
+}
