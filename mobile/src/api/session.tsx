@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use, useMemo, useState, type ReactNode } from 'react';
 
 import { useServices, type Services } from '@/device/services';
-import { forgetSessionValues } from '@/storage/key-values';
+import { forgetSessionValues, readValue, WAS_LINKED_KEY } from '@/storage/key-values';
 import { openStorage } from '@/storage/open-storage';
 import { readSession, storeSession, type Session } from '@/storage/stored-session';
 
@@ -12,17 +12,22 @@ import { restoreCache } from './saved-cache';
 export interface OpenSession {
   installId: string;
   session: Session;
+  wasLinked: boolean;
   queryClient: QueryClient;
 }
 
 interface SessionControls {
   installId: string;
+  /** Whether this was a relative's phone until it was unlinked. */
+  wasLinked: boolean;
   signIn: (token: string) => Promise<void>;
   becomeRelative: (deviceToken: string) => Promise<void>;
   /** Makes this a visitor's phone again, with no token and nothing cached. */
   end: () => Promise<void>;
   /** Ends the session unless it has moved on to another token since this one was refused. */
   expire: (token: string) => Promise<void>;
+  /** Catches up with a session that was changed outside React, as by a sync. */
+  reopen: () => Promise<void>;
 }
 
 /** Each session gets a cache of its own, so no answer can reach the phone's next user. */
@@ -32,7 +37,8 @@ export async function openSession(services: Services): Promise<OpenSession> {
   if (stored.session.kind === 'caregiver') {
     await restoreCache(queryClient, services.database).catch(services.crashReports.reportError);
   }
-  return { ...stored, queryClient };
+  const wasLinked = (await readValue(services.database, WAS_LINKED_KEY)) !== null;
+  return { ...stored, wasLinked, queryClient };
 }
 
 const SessionContext = createContext<(Session & SessionControls) | null>(null);
@@ -42,14 +48,18 @@ export function SessionProvider(props: { atLaunch: OpenSession; children: ReactN
   const [open, setOpen] = useState(props.atLaunch);
 
   const value = useMemo(() => {
+    const reopen = async () => setOpen(await openSession(services));
+
     async function changeTo(session: Session) {
       await forgetSessionValues(services.database);
       await storeSession(services.secureStore, session);
-      setOpen(await openSession(services));
+      await reopen();
     }
 
     const controls: SessionControls = {
       installId: open.installId,
+      wasLinked: open.wasLinked,
+      reopen,
       async signIn(token) {
         const session = { kind: 'caregiver', token } as const;
         if (open.session.kind !== 'caregiver') return changeTo(session);

@@ -1,6 +1,8 @@
 import type { Sql } from '@/device/sql';
 
 export const INSTALL_ID_KEY = 'installId';
+/** Set from when a relative's phone is wiped until someone links or signs in again. */
+export const WAS_LINKED_KEY = 'wasLinked';
 
 export async function readValue(sql: Sql, key: string): Promise<string | null> {
   const [row] = await sql.all<{ value: string }>('SELECT value FROM key_values WHERE key = ?', [

@@ -14,7 +14,6 @@ const MIGRATIONS = [
   CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL UNIQUE,
-    kind TEXT NOT NULL,
     body TEXT NOT NULL,
     state TEXT NOT NULL,
     created_at TEXT NOT NULL
@@ -29,6 +28,11 @@ const MIGRATIONS = [
     relative_id TEXT NOT NULL,
     event_id TEXT NOT NULL,
     synced TEXT NOT NULL
+  );
+  CREATE TABLE known_records (
+    relative_id TEXT PRIMARY KEY NOT NULL,
+    caregiver_id TEXT NOT NULL,
+    opened_at TEXT
   );
   `,
 ];

@@ -6,9 +6,10 @@ import { Loading } from '@/ui/loading';
 
 /** Leads each kind of user to where they begin. */
 export function FirstScreen() {
-  switch (useSession().kind) {
+  const { kind, wasLinked } = useSession();
+  switch (kind) {
     case 'visitor':
-      return <Redirect href="/start" />;
+      return <Redirect href={wasLinked ? '/enter-code' : '/start'} />;
     case 'relative':
       return <Redirect href="/dose" />;
     case 'caregiver':
