@@ -19,9 +19,11 @@ const MIGRATIONS = [
     created_at TEXT NOT NULL
   );
   CREATE TABLE card_photos (
-    relative_id TEXT PRIMARY KEY NOT NULL,
+    caregiver_id TEXT NOT NULL,
+    relative_id TEXT NOT NULL,
     file_name TEXT NOT NULL,
-    taken_at TEXT NOT NULL
+    taken_at TEXT NOT NULL,
+    PRIMARY KEY (caregiver_id, relative_id)
   );
   CREATE TABLE calendar_events (
     appointment_id TEXT PRIMARY KEY NOT NULL,
