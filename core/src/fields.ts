@@ -52,6 +52,15 @@ export const wallTime = z
   .overwrite((value) => value.replace(/^(\d\d?)[:.,h](\d\d)(:00)?$/, '$1:$2').padStart(5, '0'))
   .refine((value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value), /* i18n */ 'Use a time like 08:30.');
 
+/** Different times of day, put in order. */
+export function wallTimes(most: number) {
+  return z
+    .array(wallTime)
+    .max(most)
+    .refine((all) => new Set(all).size === all.length, /* i18n */ 'The same time is listed twice.')
+    .overwrite((all) => [...all].sort());
+}
+
 export const timeZone = z
   .string()
   .trim()

@@ -25,6 +25,7 @@ import { describeApi } from './openapi.ts';
 import { pageRoutes } from './pages/routes.ts';
 import { phoneWatchRoutes } from './phone-watch/routes.ts';
 import { planRoutes } from './plans/routes.ts';
+import { readingPromptRoutes } from './readings/prompt-routes.ts';
 import { readingRoutes } from './readings/routes.ts';
 import { notFound } from './refusal.ts';
 import { relativeRoutes } from './relatives/routes.ts';
@@ -49,6 +50,7 @@ const routes: ((app: App, services: Services) => void | Promise<void>)[] = [
   noticeRoutes,
   appointmentRoutes,
   readingRoutes,
+  readingPromptRoutes,
   summaryRoutes,
   exportRoutes,
   deletionRoutes,
