@@ -8,6 +8,7 @@ const SHIPPED_UNCOMPILED = [
   'lucide-react-native',
   '@formatjs',
   '@lingui',
+  '@sentry',
   '@messageformat',
   'd3-',
   'internmap',
