@@ -10,6 +10,7 @@ const environment = z.object({
   APP_SECRET: z.string('is needed, with 32 characters or more').min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'is needed, like smtps://user:password@host' }),
   MAIL_FROM: z.string('is needed, like care@example.org').min(3),
+  PRIVACY_CONTACT: z.string().min(3).optional(),
   TRUST_PROXY: z.string().optional(),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),

@@ -1,0 +1,25 @@
+import { checkOwner } from '../access.ts';
+import type { Caregiver } from '../callers.ts';
+import { changePlan } from '../plans/change-plan.ts';
+import type { Services } from '../services.ts';
+import { eraseHealthData } from './erase-health-data.ts';
+
+export async function removeRelative(
+  services: Services,
+  owner: Caregiver,
+  relativeId: string,
+): Promise<void> {
+  const circle = await changePlan(services, owner, relativeId, async (change) => {
+    const { db, relative } = change;
+    checkOwner(owner, relative);
+    await eraseHealthData(change);
+    const members = await db
+      .deleteFrom('circleMembers')
+      .where('relativeId', '=', relativeId)
+      .returning('caregiverId')
+      .execute();
+    await db.deleteFrom('relatives').where('id', '=', relativeId).execute();
+    return members;
+  });
+  services.announcer.accessChanged(circle.map((member) => member.caregiverId));
+}
