@@ -1,13 +1,33 @@
 import { z } from 'zod';
 
-import { language, requiredText, sentId, sentInstant, storableString } from './fields.ts';
+import {
+  language,
+  phoneNumber,
+  requiredText,
+  sentId,
+  sentInstant,
+  storableString,
+} from './fields.ts';
 
 export const CONSENT_TEXT_VERSION = 1;
 export const MAILED_CODE_MINUTES = 30;
+export const MAILED_CODE_DIGITS = 8;
+export const SHORTEST_PASSWORD = 8;
 
 export const email = z.string().trim().toLowerCase().min(1).max(254).pipe(z.email());
-export const newPassword = storableString.min(8).max(200);
+export const newPassword = storableString.min(SHORTEST_PASSWORD).max(200);
 export const password = storableString.min(1).max(200);
+
+/** A code as people type or paste it: in either case, and grouped by spaces or dashes. */
+export const typedCode = z
+  .string()
+  .max(64)
+  .overwrite((typed) => typed.toUpperCase().replace(/[\s\u2010-\u2015-]/g, ''));
+
+const mailedCode = typedCode.refine(
+  (code) => code.length === MAILED_CODE_DIGITS && /^\d+$/.test(code),
+  /* i18n */ 'Enter the eight digits from the e-mail.',
+);
 
 export const registrationSchema = z.object({
   email,
@@ -16,9 +36,27 @@ export const registrationSchema = z.object({
   language: language.default('en'),
 });
 
+export const credentialsSchema = z.object({ email, password });
 export const passwordCheckSchema = z.object({ password });
+export const passwordChangeSchema = z.object({ password, newPassword });
+export const resetRequestSchema = z.object({ email });
+export const passwordResetSchema = z.object({ email, code: mailedCode, newPassword });
+export const emailConfirmationSchema = z.object({ code: mailedCode });
+
+export const contactSchema = z.object({
+  displayName: requiredText(40),
+  email,
+  phone: phoneNumber,
+  /** Needed to change the e-mail address. */
+  password: storableString.max(200).optional(),
+});
+export type Contact = z.output<typeof contactSchema>;
 
 export const tokenSchema = z.object({ token: z.string() });
+
+/** A session, or a challenge that the second factor turns into one. */
+export const admissionSchema = z.union([tokenSchema, z.object({ challenge: z.string() })]);
+export type Admission = z.output<typeof admissionSchema>;
 
 export const consentInputSchema = z.object({
   healthDataGranted: z.boolean(),
@@ -35,10 +73,15 @@ export const consentSchema = z.object({
 
 export const accountSchema = z.object({
   id: sentId,
+  /** Who signs in. The server keeps its own accounts, so this is the account's id. */
+  authSubject: z.string(),
   email: z.string(),
+  emailConfirmed: z.boolean(),
   displayName: z.string(),
   phone: z.string().nullable(),
   language,
+  twoFactorEnabled: z.boolean(),
+  recoveryCodesLeft: z.number(),
   createdAt: sentInstant,
   /** Null until the caregiver has answered the consent screen. */
   consent: consentSchema.nullable(),

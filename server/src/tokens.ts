@@ -1,12 +1,17 @@
-import { createHmac, hash, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
 
 import type { Config } from './config.ts';
 
-const PREFIXES = { session: 'cs_', device: 'dv_' };
+const PREFIXES = { session: 'cs_', device: 'dv_', challenge: 'ch_' };
 
 /** The prefix tells an unknown phone, which must wipe itself, from an unknown session. */
 export function newToken(kind: keyof typeof PREFIXES): string {
   return PREFIXES[kind] + randomBytes(32).toString('base64url');
+}
+
+/** A code for a person to type. */
+export function randomCode(alphabet: string, length: number): string {
+  return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
 }
 
 export function isSessionToken(token: string): boolean {
