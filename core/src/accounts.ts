@@ -35,12 +35,21 @@ export const registrationSchema = z.object({
   displayName: requiredText(40),
   language: language.default('en'),
 });
+export type Registration = z.output<typeof registrationSchema>;
 
 export const credentialsSchema = z.object({ email, password });
+export type Credentials = z.output<typeof credentialsSchema>;
+
 export const passwordCheckSchema = z.object({ password });
+
 export const passwordChangeSchema = z.object({ password, newPassword });
+export type PasswordChange = z.output<typeof passwordChangeSchema>;
+
 export const resetRequestSchema = z.object({ email });
+
 export const passwordResetSchema = z.object({ email, code: mailedCode, newPassword });
+export type PasswordReset = z.output<typeof passwordResetSchema>;
+
 export const emailConfirmationSchema = z.object({ code: mailedCode });
 
 export const contactSchema = z.object({

@@ -1,3 +1,5 @@
+import type { PasswordChange } from '@companion/core/accounts';
+
 import type { Caregiver } from '../callers.ts';
 import type { Database } from '../database/database.ts';
 import type { Services } from '../services.ts';
@@ -8,7 +10,7 @@ import { hashPassword } from './passwords.ts';
 export async function changePassword(
   services: Services,
   caregiver: Caregiver,
-  { password, newPassword }: { password: string; newPassword: string },
+  { password, newPassword }: PasswordChange,
 ): Promise<void> {
   await checkPassword(services, caregiver, password);
   const passwordHash = await hashPassword(newPassword);

@@ -1,13 +1,10 @@
-import type { registrationSchema } from '@companion/core/accounts';
-import type { z } from 'zod';
+import type { Registration } from '@companion/core/accounts';
 
 import type { Services } from '../services.ts';
 import { claimEmail } from './claim-email.ts';
 import { queueCode } from './mailed-codes.ts';
 import { hashPassword } from './passwords.ts';
 import { openSession } from './sessions.ts';
-
-type Registration = z.output<typeof registrationSchema>;
 
 /** Gives the new account's first session token, without waiting for any mail. */
 export async function register(

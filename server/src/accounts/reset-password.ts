@@ -1,4 +1,4 @@
-import type { Admission } from '@companion/core/accounts';
+import type { Admission, PasswordReset } from '@companion/core/accounts';
 
 import { limitGuess, spendTry } from '../guessing/counters.ts';
 import type { Services } from '../services.ts';
@@ -28,7 +28,7 @@ export async function requestReset(
 /** With a second factor, the mailed code alone changes nothing: it only earns a challenge. */
 export async function resetPassword(
   services: Services,
-  { email, code, newPassword }: { email: string; code: string; newPassword: string },
+  { email, code, newPassword }: PasswordReset,
 ): Promise<Admission> {
   const mailed = await limitGuess(services, [['resetCodeByEmail', email]], () =>
     findMailedCode(services, { purpose: 'resetPassword', email, code }),

@@ -1,4 +1,4 @@
-import type { Admission } from '@companion/core/accounts';
+import type { Admission, Credentials } from '@companion/core/accounts';
 
 import { limitGuess } from '../guessing/counters.ts';
 import type { Counter } from '../guessing/limits.ts';
@@ -8,11 +8,6 @@ import { isRightPassword } from './passwords.ts';
 import { openSession } from './sessions.ts';
 import { hasSecondFactor } from './two-factor/authenticators.ts';
 import { openChallenge } from './two-factor/challenges.ts';
-
-interface Credentials {
-  email: string;
-  password: string;
-}
 
 function wrongCredentials(): Refusal {
   return new Refusal(400, 'wrong_credentials', /* i18n */ "The e-mail or password isn't right.");

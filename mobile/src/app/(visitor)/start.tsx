@@ -1,8 +1,1 @@
-import { useLingui } from '@lingui/react/macro';
-
-import { TabScreen } from '@/ui/tab-screen';
-
-export default function Welcome() {
-  const { t } = useLingui();
-  return <TabScreen title={t`Welcome`} />;
-}
+export { WelcomeScreen as default } from '@/features/welcome/welcome-screen';

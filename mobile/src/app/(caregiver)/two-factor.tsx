@@ -1,0 +1,1 @@
+export { TwoFactorScreen as default } from '@/features/account/two-factor/two-factor-screen';
