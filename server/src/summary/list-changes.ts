@@ -1,0 +1,82 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { addDays, localDateOf } from '@companion/core/calendar';
+import type { Prescription } from '@companion/core/medications';
+import type { MedicationChange } from '@companion/core/summary';
+import type { Selectable } from 'kysely';
+
+import type { Tables } from '../database/database.ts';
+import type { MedicationRow } from '../medications/tables.ts';
+import type { Scope } from './scope.ts';
+
+type Medication = MedicationRow & { hadDoses: boolean };
+type Edit = Selectable<Tables['medicationChanges']>;
+
+/**
+ * What was started, changed or stopped, latest first. Each has the day on which it took effect,
+ * which may not be the day on which it was typed in.
+ */
+export function listChanges(all: Medication[], edits: Edit[], scope: Scope): MedicationChange[] {
+  const begun = all.filter((medication) => hasBegun(medication, scope));
+
+  const changes = begun.flatMap((medication) => {
+    const whileTaken = edits
+      .filter(({ medicationId }) => medicationId === medication.id)
+      .flatMap((edit) => changeOf(edit, scope));
+    const previous = begun.find((other) => continues(other, medication));
+    const isContinued = begun.some((other) => continues(medication, other));
+    return [
+      startOf(medication, whileTaken, previous),
+      ...whileTaken,
+      ...(isContinued ? [] : stopOf(medication, scope)),
+    ];
+  });
+
+  return changes
+    .filter(({ date }) => date >= scope.from && date <= scope.to)
+    .filter(({ before, after }) => !before || differsInSubstance(before, after))
+    .reverse()
+    .sort((a, b) => b.date.localeCompare(a.date));
+}
+
+function hasBegun(medication: Medication, { today, timeZone }: Scope): boolean {
+  if (medication.hadDoses) return true;
+  if (!medication.deletedAt) return medication.startDate <= today;
+  const deletedOn = localDateOf(medication.deletedAt, timeZone);
+  const wasAMistake = deletedOn === localDateOf(medication.createdAt, timeZone);
+  return !wasAMistake && medication.startDate <= deletedOn;
+}
+
+/** A step of a taper is one change to a doctor, though it is stored as two medications. */
+function continues(earlier: Medication, later: Medication): boolean {
+  return earlier.continuedBy === later.id && earlier.endDate === addDays(later.startDate, -1);
+}
+
+function startOf(
+  medication: Medication,
+  laterChanges: MedicationChange[],
+  previous?: Medication,
+): MedicationChange {
+  const atFirst = laterChanges.find(({ before }) => before)?.before ?? medication;
+  // Moving the start back corrects it. Moving it forward only shifts the days of the doses.
+  const date = atFirst.startDate < medication.startDate ? atFirst.startDate : medication.startDate;
+  return { date, kind: previous ? 'changed' : 'started', before: previous ?? null, after: atFirst };
+}
+
+function changeOf({ kind, before, after, changedAt }: Edit, scope: Scope): MedicationChange[] {
+  const date = localDateOf(changedAt, scope.timeZone);
+  if (kind === 'started' || kind === 'stopped' || date < (before ?? after).startDate) return [];
+  return [{ date, kind, before: kind === 'changed' ? before : null, after }];
+}
+
+function stopOf(medication: Medication, { today, timeZone }: Scope): MedicationChange[] {
+  const { endDate, deletedAt } = medication;
+  const deletedOn = deletedAt && localDateOf(deletedAt, timeZone);
+  const date = endDate && endDate < (deletedOn ?? today) ? endDate : deletedOn;
+  return date ? [{ date, kind: 'stopped', before: null, after: medication }] : [];
+}
+
+function differsInSubstance(before: Prescription, after: Prescription): boolean {
+  const fields = ['name', 'doseText', 'times', 'weekdays', 'everyNDays', 'asNeeded'] as const;
+  return fields.some((field) => !isDeepStrictEqual(before[field], after[field]));
+}
