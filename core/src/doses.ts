@@ -35,6 +35,23 @@ export const doseSchema = z.object({
 });
 export type Dose = z.output<typeof doseSchema>;
 
+/** A dose as the relative's phone holds it. */
+export const plannedDoseSchema = doseSchema
+  .pick({
+    id: true,
+    medicationId: true,
+    scheduledAt: true,
+    localDate: true,
+    localTime: true,
+    name: true,
+    doseText: true,
+    missedAfterMin: true,
+    status: true,
+    confirmedAt: true,
+  })
+  .extend({ notes: z.string().nullable() });
+export type PlannedDose = z.output<typeof plannedDoseSchema>;
+
 /** What the relative's screen showed at the tap, in case the plan has changed since. */
 export const shownDoseSchema = z.object({
   medicationId: id,

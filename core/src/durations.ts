@@ -14,3 +14,12 @@ export function shifted(moment: Moment, milliseconds: number): string {
 export function timeBetween(earlier: Moment, later: Moment): number {
   return new Date(later).getTime() - new Date(earlier).getTime();
 }
+
+/** For two instants in UTC, or two dates, which sort as text. */
+export function earlierOf(one: string, other: string): string {
+  return one < other ? one : other;
+}
+
+export function laterOf(one: string, other: string): string {
+  return one > other ? one : other;
+}

@@ -9,7 +9,7 @@ import {
   sentId,
   sentInstant,
   typedNumber,
-  wallTime,
+  wallTimes,
 } from './fields.ts';
 
 export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
@@ -20,12 +20,6 @@ export const REFILL_WARNING_DAYS = 7;
 
 export const medicationName = requiredText(80);
 export const doseText = requiredText(60);
-
-const times = z
-  .array(wallTime)
-  .max(MAX_TIMES_A_DAY)
-  .refine((all) => new Set(all).size === all.length, /* i18n */ 'The same time is listed twice.')
-  .overwrite((all) => [...all].sort());
 
 const weekdays = z
   .array(z.int().min(1).max(7))
@@ -39,7 +33,7 @@ export const medicationInputSchema = z
     name: medicationName,
     labelRef: optionalText(64),
     doseText,
-    times: times.default([]),
+    times: wallTimes(MAX_TIMES_A_DAY).default([]),
     weekdays: weekdays.default(EVERY_WEEKDAY),
     everyNDays: typedNumber
       .pipe(z.int().min(1).max(MAX_DAYS_BETWEEN_DOSES))
@@ -123,6 +117,8 @@ export const savedMedicationSchema = medicationSchema.extend({
   leftOutToday: z.array(z.string()).describe('The times of the schedule that get no dose today.'),
 });
 export type SavedMedication = z.output<typeof savedMedicationSchema>;
+
+export const holdSchema = z.object({ relativeId: id, held: z.boolean() });
 
 export const suggestionSchema = z.object({
   id: z.string(),

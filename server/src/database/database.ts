@@ -52,5 +52,8 @@ export function createPool(config: Config, log: Log, size = config.DATABASE_POOL
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ underscoreBetweenUppercaseLetters: true })],
+  });
 }

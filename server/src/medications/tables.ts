@@ -1,6 +1,6 @@
 import type { DoseStatus } from '@companion/core/doses';
 import type { Prescription } from '@companion/core/medications';
-import type { ColumnType, Generated, Selectable } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 interface MedicationTable extends Prescription {
   id: Generated<string>;
@@ -15,16 +15,16 @@ interface MedicationTable extends Prescription {
   generateFrom: string | null;
   /** While paused or on hold: the instant from which its doses were withdrawn. */
   withdrawnFrom: string | null;
-  /** On a continuation: the last dose of the medication that it continues. */
-  followsDoseAt: string | null;
+  /** The medication that this one takes over from, as the next step of a taper. */
+  continuesId: string | null;
   unitsPerDose: number;
   /** As it was counted. What is left is this, less the doses taken since. */
   stockCount: number | null;
-  stockCountedAt: string | null;
+  stockCountedAt: string;
   refillCheckAt: string | null;
   refillNoticed: Generated<boolean>;
   version: Generated<number>;
-  /** The relative's plan version at which its doses last changed. */
+  /** The relative's plan version from which a phone has a reminder for each of its doses. */
   planVersion: number;
   createdAt: string;
   /** A deleted medication keeps its row, for the sake of its history. */
@@ -51,7 +51,6 @@ interface DoseTable {
   skipReason: string | null;
   /** The time that the phone sent with its tap, by which a replay of that tap is known. */
   tappedAt: string | null;
-  undoneTaps: ColumnType<unknown, never, unknown>;
   /** A missed dose of a medication that was then stopped: the relative isn't asked about it. */
   offPhone: Generated<boolean>;
   dueNoticed: Generated<boolean>;
@@ -62,6 +61,7 @@ export type ChangeKind = 'started' | 'changed' | 'paused' | 'resumed' | 'stopped
 export interface MedicationTables {
   medications: MedicationTable;
   doses: DoseTable;
+  undoneTaps: { medicationId: string; doseId: string; tappedAt: string };
   medicationChanges: {
     id: Generated<number>;
     medicationId: string;

@@ -20,10 +20,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       paused boolean not null,
       generate_from timestamptz,
       withdrawn_from timestamptz,
-      follows_dose_at timestamptz,
+      continues_id uuid,
       units_per_dose numeric not null,
       stock_count numeric,
-      stock_counted_at timestamptz,
+      stock_counted_at timestamptz not null,
       refill_check_at timestamptz,
       refill_noticed boolean not null default false,
       version integer not null default 1,
@@ -73,7 +73,6 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       marked_by uuid references caregivers on delete set null,
       skip_reason text,
       tapped_at timestamptz,
-      undone_taps timestamptz[] not null default '{}',
       off_phone boolean not null default false,
       due_noticed boolean not null default false
     );
@@ -82,6 +81,14 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on doses (marked_by) where marked_by is not null;
     create index on doses (deadline_at) where status = 'pending';
     create index on doses (scheduled_at) where status = 'pending' and not due_noticed;
+
+    -- Apart from the dose, whose row an edit or a pause may replace.
+    create table undone_taps (
+      medication_id uuid not null references medications on delete cascade,
+      dose_id uuid not null,
+      tapped_at timestamptz not null,
+      primary key (medication_id, dose_id, tapped_at)
+    );
 
     create table job_runs (
       name text primary key,

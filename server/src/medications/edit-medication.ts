@@ -1,0 +1,58 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { type MedicationInput, prescriptionSchema } from '@companion/core/medications';
+
+import { replan } from '../doses/replan.ts';
+import type { PlanChange } from '../plans/change-plan.ts';
+import { Refusal } from '../refusal.ts';
+import { retimed, updateMedication } from './medication-rows.ts';
+import { recordChange } from './record-change.ts';
+import type { MedicationRow } from './tables.ts';
+
+const timingSchema = prescriptionSchema.omit({ name: true, doseText: true });
+
+/** Saves a form over a locked medication, unless someone else has changed it since it was read. */
+export async function editMedication(
+  change: PlanChange,
+  medication: MedicationRow,
+  input: MedicationInput,
+): Promise<MedicationRow> {
+  const { id, relativeId, version = medication.version, stockCount, ...fields } = input;
+  const edits = stockCount === undefined ? fields : { ...fields, stockCount };
+
+  if (version !== medication.version) {
+    const isRepeat = isDeepStrictEqual({ ...medication, ...edits }, { ...medication });
+    if (isRepeat) return medication;
+    throw changedMeanwhile();
+  }
+  if (stockCount === undefined) return changeMedication(change, medication, edits);
+
+  await change.db.deleteFrom('notices').where('medicationId', '=', medication.id).execute();
+  const recount = { stockCountedAt: change.now, refillNoticed: false };
+  return changeMedication(change, medication, { ...edits, ...recount });
+}
+
+export async function changeMedication(
+  change: PlanChange,
+  was: MedicationRow,
+  edits: Partial<MedicationRow>,
+): Promise<MedicationRow> {
+  const is = await updateMedication(change, was.id, {
+    ...edits,
+    ...(was.paused && { planVersion: change.relative.planVersion }),
+    ...(differInTiming(was, { ...was, ...edits }) && retimed(change)),
+    version: was.version + 1,
+  });
+  await recordChange(change, was, is);
+  await replan(change, is);
+  return is;
+}
+
+export function differInTiming(one: MedicationRow, other: MedicationRow): boolean {
+  return !isDeepStrictEqual(timingSchema.parse(one), timingSchema.parse(other));
+}
+
+export function changedMeanwhile(): Refusal {
+  const message = /* i18n */ 'Someone else changed this medication while you were editing it.';
+  return new Refusal(409, 'changed_meanwhile', message);
+}
