@@ -28,7 +28,7 @@ export interface Services extends Parts {
 export function openServices(parts: Parts): Services {
   const pool = createPool(parts.config, parts.log);
   const db = createDatabase(pool);
-  return { ...parts, pool, db, announcer: createAnnouncer({ ...parts, db }) };
+  return { ...parts, pool, db, announcer: createAnnouncer(parts) };
 }
 
 export async function closeServices({ announcer, pool }: Services): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Database } from '../database/database.ts';
+import { type News, openNewsChannel } from '../live/news-channel.ts';
 import type { Parts } from '../services.ts';
 import type { WrittenNotice } from './write-notices.ts';
 
@@ -10,14 +10,30 @@ export interface Announcer {
   changed(relativeId: string): void;
   /** These caregivers gained or lost a relative, a session or their consent. */
   accessChanged(caregiverIds: string[]): void;
+  /** Hears what any server process announces. */
+  onNews(hear: (news: News[]) => void): void;
   close(): Promise<void>;
 }
 
-export function createAnnouncer({ jobs }: Parts & { db: Database }): Announcer {
+export function createAnnouncer({ config, log, jobs }: Parts): Announcer {
+  const hearers: ((news: News[]) => void)[] = [];
+  const channel = openNewsChannel(config, log, (news) => hearers.forEach((hear) => hear(news)));
+
   return {
-    notices: () => jobs.start('sendPushes'),
-    changed: () => jobs.start('sendPushes'),
-    accessChanged: () => jobs.start('sendPushes'),
-    close: async () => {},
+    notices(written) {
+      for (const { id, caregiverId } of written) {
+        if (caregiverId) channel.publish({ kind: 'notice', id, caregiverId });
+      }
+      if (written.length > 0) jobs.start('sendPushes');
+    },
+    changed(relativeId) {
+      channel.publish({ kind: 'changed', relativeId });
+      jobs.start('sendPushes');
+    },
+    accessChanged(caregiverIds) {
+      for (const caregiverId of caregiverIds) channel.publish({ kind: 'access', caregiverId });
+    },
+    onNews: (hear) => void hearers.push(hear),
+    close: () => channel.close(),
   };
 }

@@ -1,5 +1,6 @@
 import type { Caller } from '../callers.ts';
 import type { Database } from '../database/database.ts';
+import { isAmong } from '../database/is-among.ts';
 
 const MOST_PHONES_A_CAREGIVER = 10;
 
@@ -32,4 +33,9 @@ function dropOlderTokens(db: Database, caller: Caller, token: string) {
   return others
     .where((eb) => eb('sessionId', '=', caller.sessionId).or('token', 'in', beyondLimit))
     .execute();
+}
+
+export async function forgetPushTokens(db: Database, tokens: string[]): Promise<void> {
+  if (tokens.length > 0)
+    await db.deleteFrom('pushTokens').where(isAmong('token', tokens)).execute();
 }

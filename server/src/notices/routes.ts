@@ -1,1 +1,81 @@
-export function noticeRoutes(): void {}
+import {
+  acknowledgementSchema,
+  NOTICES_AT_ONCE,
+  noticeSchema,
+  pushRegistrationSchema,
+} from '@companion/core/notices';
+import { z } from 'zod';
+
+import { caregiverOf } from '../access.ts';
+import type { App } from '../app.ts';
+import { isAmong } from '../database/is-among.ts';
+import { liveRoutes } from '../live/routes.ts';
+import type { Services } from '../services.ts';
+import { describeNotice } from './describe-notice.ts';
+import { selectNoticeFacts } from './notice-facts.ts';
+import { registerForPushes } from './register-for-pushes.ts';
+
+export async function noticeRoutes(app: App, services: Services): Promise<void> {
+  const { db, clock } = services;
+  await liveRoutes(app, services);
+
+  app.get(
+    '/notices',
+    {
+      config: { access: 'consenting' },
+      schema: {
+        summary: `The newest ${NOTICES_AT_ONCE} notices not yet acknowledged, oldest first`,
+        response: { 200: noticeSchema.array() },
+      },
+    },
+    async (request) => {
+      const newestFirst = await selectNoticeFacts(db)
+        .where('notices.caregiverId', '=', caregiverOf(request).id)
+        .where('acknowledgedAt', 'is', null)
+        .orderBy('notices.createdAt', 'desc')
+        .orderBy('doses.scheduledAt', 'desc')
+        .orderBy('notices.id', 'desc')
+        .limit(NOTICES_AT_ONCE)
+        .execute();
+      return newestFirst.reverse().map((facts) => describeNotice(facts, clock.now()));
+    },
+  );
+
+  app.post(
+    '/notices/acknowledge',
+    {
+      config: { access: 'consenting' },
+      schema: {
+        summary: "Mark notices as seen. Ids that aren't the caller's are ignored",
+        body: acknowledgementSchema,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await db
+        .updateTable('notices')
+        .set({ acknowledgedAt: clock.now() })
+        .where(isAmong('id', request.body.ids))
+        .where('caregiverId', '=', caregiverOf(request).id)
+        .where('acknowledgedAt', 'is', null)
+        .execute();
+      return reply.status(204).send();
+    },
+  );
+
+  app.put(
+    '/push-registration',
+    {
+      config: { access: 'caregiver' },
+      schema: {
+        summary: "Say where this phone's pushes go, and how their text is written",
+        body: pushRegistrationSchema,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await registerForPushes(services, caregiverOf(request), request.body);
+      return reply.status(204).send();
+    },
+  );
+}

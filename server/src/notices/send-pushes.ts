@@ -1,3 +1,65 @@
-import type { Services } from '../services.ts';
+import { type RawBuilder, sql } from 'kysely';
 
-export async function sendPushes(_services: Services): Promise<void> {}
+import type { Database } from '../database/database.ts';
+import { isAmong } from '../database/is-among.ts';
+import type { Services } from '../services.ts';
+import { claimNotices, dueMissedNotices, dueOtherNotices } from './claim-notices.ts';
+import { handOver } from './hand-over.ts';
+import { planPushes } from './plan-pushes.ts';
+import { readPushFacts } from './push-facts.ts';
+import { wakePhones } from './wake-phones.ts';
+
+type Batch = () => Promise<void>;
+
+/**
+ * Pushes all that is due, a batch at a time. A run that finds another one sending leaves the work to
+ * it, which is safe because each looks again after every batch.
+ */
+export async function sendPushes(services: Services): Promise<void> {
+  let batch = await mostUrgentBatch(services);
+  while (batch && (await runAlone(services.db, batch))) {
+    batch = await mostUrgentBatch(services);
+  }
+}
+
+async function mostUrgentBatch(services: Services): Promise<Batch | undefined> {
+  const now = services.clock.now();
+  const [missed, others] = [dueMissedNotices(now), dueOtherNotices(now)];
+  const oldest = await services.db
+    .selectNoFrom([
+      sql`(select min(push_due_at) from notices where ${missed})`.as('missed'),
+      sql`(select min(wake_due_at) from devices where wake_due_at <= ${now})`.as('wakeUp'),
+      sql`(select min(push_due_at) from notices where ${others})`.as('other'),
+    ])
+    .executeTakeFirstOrThrow();
+
+  if (oldest.missed) return () => pushNotices(services, missed);
+  if (oldest.wakeUp) return () => wakePhones(services);
+  return oldest.other ? () => pushNotices(services, others) : undefined;
+}
+
+/**
+ * The push service's limit is for all our processes together, so they take turns. The transaction
+ * holds only the turn: no row stays locked while we send, and a process that hangs is timed out.
+ */
+function runAlone(db: Database, batch: Batch): Promise<boolean> {
+  return db.transaction().execute(async (turn) => {
+    const { isOurs } = await turn
+      .selectNoFrom(sql<boolean>`pg_try_advisory_xact_lock(hashtext('pushes'))`.as('isOurs'))
+      .executeTakeFirstOrThrow();
+    if (isOurs) await batch();
+    return isOurs;
+  });
+}
+
+async function pushNotices(services: Services, due: RawBuilder<boolean>): Promise<void> {
+  const { db, clock } = services;
+  const claimed = await claimNotices(db, due, clock.now());
+  const planned = planPushes(await readPushFacts(db, claimed), clock.now());
+  const pushes = planned.map(({ push }) => push);
+  const failed = await handOver(services, pushes);
+
+  const toRetry = new Set(planned.flatMap((one) => (failed.has(one.push) ? one.noticeIds : [])));
+  const done = claimed.filter((id) => !toRetry.has(id));
+  await db.updateTable('notices').set({ pushDueAt: null }).where(isAmong('id', done)).execute();
+}

@@ -19,12 +19,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create unique index one_notice_a_dose_and_recipient
       on notices (dose_id, type, coalesce(caregiver_id, device_id));
-    create index on notices (caregiver_id) where caregiver_id is not null;
+    create index on notices (relative_id, push_due_at);
+    create index on notices (caregiver_id, created_at)
+      where caregiver_id is not null and acknowledged_at is null;
     create index on notices (device_id) where device_id is not null;
     create index on notices (medication_id) where medication_id is not null;
-    create index missed_first on notices ((type <> 'dose_missed'), push_due_at)
-      where push_due_at is not null;
-    create index on notices (relative_id) where push_due_at is not null;
+    create index on notices (push_due_at) where push_due_at is not null and type = 'dose_missed';
+    create index on notices (push_due_at) where push_due_at is not null and type <> 'dose_missed';
 
     create table notice_formats (
       caregiver_id uuid primary key references caregivers on delete cascade,

@@ -1,0 +1,60 @@
+import { MINUTE, shifted } from '@companion/core/durations';
+import type { NotNull } from 'kysely';
+
+import { isAmong } from '../database/is-among.ts';
+import { describeNotice } from '../notices/describe-notice.ts';
+import { selectNoticeFacts } from '../notices/notice-facts.ts';
+import type { Services } from '../services.ts';
+import type { Listeners } from './listeners.ts';
+
+/** A notice bears the time at which its job began, and is committed some while later. */
+const LONGEST_COMMIT_DELAY = 2 * MINUTE;
+
+/** Sends each notice to its caregiver's sockets on this process, once. */
+export function createNoticeDelivery({ db, clock }: Services, listeners: Listeners) {
+  /** The creation times of the notices that were sent and that a sweep could still find. */
+  const sent = new Map<number, string>();
+  let sweepFrom = clock.now();
+
+  async function send(ids: number[]) {
+    if (ids.length === 0) return;
+    const notices = await selectNoticeFacts(db)
+      .where(isAmong('notices.id', ids))
+      .orderBy('notices.id')
+      .$narrowType<{ caregiverId: NotNull }>()
+      .execute();
+
+    for (const notice of notices.filter(({ id }) => !sent.has(id))) {
+      sent.set(notice.id, notice.createdAt);
+      const message = JSON.stringify(describeNotice(notice, clock.now()));
+      for (const { socket } of listeners.of(notice.caregiverId)) socket.send(message);
+    }
+  }
+
+  /** Sends the notices that nobody announced, as when a process dies right after its commit. */
+  async function sweep() {
+    const startedAt = clock.now();
+    const recent = listeners.isEmpty() ? [] : await findRecent();
+    const unannounced = recent.filter(
+      ({ id, caregiverId, createdAt }) =>
+        !sent.has(id) && listeners.of(caregiverId).some(({ openedAt }) => openedAt <= createdAt),
+    );
+    await send(unannounced.map(({ id }) => id));
+
+    sweepFrom = shifted(startedAt, -LONGEST_COMMIT_DELAY);
+    for (const [id, createdAt] of sent) if (createdAt < sweepFrom) sent.delete(id);
+  }
+
+  function findRecent() {
+    return db
+      .selectFrom('notices')
+      .select(['id', 'caregiverId', 'createdAt'])
+      .where(isAmong('notices.caregiverId', listeners.keys()))
+      .where('acknowledgedAt', 'is', null)
+      .where('createdAt', '>=', sweepFrom)
+      .$narrowType<{ caregiverId: NotNull }>()
+      .execute();
+  }
+
+  return { send, sweep };
+}
