@@ -23,6 +23,7 @@ export const noticeSchema = z.object({
     type: noticeType,
     relativeId: sentId,
     doseId: sentId.nullable(),
+    scheduledAt: sentInstant.nullable(),
     localDate: sentDate.nullable().describe("The relative's date of that dose."),
   }),
   createdAt: sentInstant,

@@ -9,13 +9,13 @@ import { whenOf } from './when.ts';
 type Facts = NoticeFacts & { earlierToo?: boolean };
 
 export function describeNotice(facts: Facts, now: string): Notice {
-  const { id, type, relativeId, doseId, localDate, createdAt } = facts;
+  const { id, type, relativeId, doseId, scheduledAt, localDate, createdAt } = facts;
   const [title, ...sentences] = wordsOf(facts, now);
   return {
     id,
     title,
     body: [...sentences, zoneLabel(facts, now)].filter(Boolean).join(' '),
-    data: { type, relativeId, doseId, localDate },
+    data: { type, relativeId, doseId, scheduledAt, localDate },
     createdAt,
     isNews: isNews(facts),
   };

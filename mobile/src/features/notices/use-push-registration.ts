@@ -1,6 +1,7 @@
 import { MINUTE } from '@companion/core/durations';
 import type { PushRegistration } from '@companion/core/notices';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { noAnswer, type Api } from '@/api/client';
 import { useApi } from '@/api/use-api';
@@ -34,4 +35,11 @@ async function register(api: Api, { push, locale }: Services): Promise<PushState
 
   if (permission !== 'granted') return permission;
   return token ? 'ready' : 'noToken';
+}
+
+/** Registers at launch, and again whenever the system replaces the token. */
+export function useStayRegistered(): void {
+  const { push } = useServices();
+  const { refetch } = usePushRegistration();
+  useEffect(() => push.onTokenChange(() => void refetch()), [push, refetch]);
 }

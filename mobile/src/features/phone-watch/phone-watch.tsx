@@ -1,11 +1,9 @@
-import { dialableNumber } from '@companion/core/fields';
 import type { PhoneConcern } from '@companion/core/phone-reports';
 import { useLingui } from '@lingui/react/macro';
 import { useRouter } from 'expo-router';
-import Phone from 'lucide-react-native/icons/phone';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import { useServices } from '@/device/services';
+import { CallButton } from '@/features/relatives/call-button';
 import { useRelative } from '@/features/relatives/current-relative';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -45,14 +43,8 @@ export function PhoneWatch() {
 
 function Remedy({ concern }: { concern: PhoneConcern }) {
   const { t } = useLingui();
-  const { links } = useServices();
   const router = useRouter();
-  const { phone } = useRelative();
 
-  if (concern === 'not_linked') {
-    return <Button label={t`Link the phone`} onPress={() => router.push('/relative/link')} />;
-  }
-  if (!phone) return null;
-  const call = () => links.open(`tel:${dialableNumber(phone)}`);
-  return <Button variant="secondary" icon={Phone} label={t`Call`} onPress={call} />;
+  if (concern !== 'not_linked') return <CallButton variant="secondary" />;
+  return <Button label={t`Link the phone`} onPress={() => router.push('/relative/link')} />;
 }

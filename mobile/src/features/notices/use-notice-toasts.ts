@@ -1,0 +1,25 @@
+import { useEffect, useRef } from 'react';
+
+import { useToast } from '@/ui/toast';
+
+import { isAlert, useAcknowledge, useNotices } from './queries';
+
+/** Shows the weightiest new notice on whatever screen is open, and acknowledges all but alerts. */
+export function useNoticeToasts(): void {
+  const notices = useNotices().data;
+  const acknowledge = useAcknowledge();
+  const toast = useToast();
+  const shown = useRef(new Set<number>());
+
+  useEffect(() => {
+    if (!notices) return;
+    const fresh = notices.filter(({ id, isNews }) => isNews && !shown.current.has(id));
+    for (const { id } of fresh) shown.current.add(id);
+
+    const weightiest = fresh.filter(isAlert).at(-1) ?? fresh.at(-1);
+    if (weightiest) toast(weightiest.title, isAlert(weightiest) ? 'danger' : 'success');
+
+    const passing = notices.filter((notice) => !isAlert(notice));
+    if (passing.length > 0) acknowledge(passing);
+  }, [acknowledge, notices, toast]);
+}
