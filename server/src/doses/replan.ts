@@ -1,3 +1,4 @@
+import { isInCourse } from '@companion/core/dose-days';
 import { askedUntil } from '@companion/core/dose-windows';
 import { earlierOf, laterOf, MINUTE, shifted } from '@companion/core/durations';
 import { MAX_TIMES_A_DAY, MISSED_AFTER_MIN } from '@companion/core/medications';
@@ -9,7 +10,7 @@ import type { PlanChange } from '../plans/change-plan.ts';
 import { carrySkips } from './carry-skips.ts';
 import { firstSafeSlot } from './edit-rules.ts';
 import { generateDoses, horizonAt } from './generate-doses.ts';
-import { byTime, isInCourse, lastSlotOf, type Slot } from './schedule.ts';
+import { byTime, lastSlotOf, type Slot } from './schedule.ts';
 import { unansweredDoses, withdrawDoses } from './withdraw-doses.ts';
 
 /** Brings a locked medication's doses into line with it, after a change of any kind. */

@@ -1,5 +1,6 @@
-import { addDays, daysBetween, localDateOf, weekdayOf } from '@companion/core/calendar';
-import { laterOf, timeBetween } from '@companion/core/durations';
+import { addDays, localDateOf } from '@companion/core/calendar';
+import { doseDaysFrom, fitsRhythm, isDoseDay, isInCourse } from '@companion/core/dose-days';
+import { timeBetween } from '@companion/core/durations';
 import type { Prescription } from '@companion/core/medications';
 
 import { zonedInstant } from './zoned-instant.ts';
@@ -15,24 +16,6 @@ export interface Slot {
   scheduledAt: string;
 }
 
-export function isInCourse({ asNeeded, startDate, endDate }: Schedule, date: string): boolean {
-  return !asNeeded && startDate <= date && (endDate === null || date <= endDate);
-}
-
-function fitsRhythm({ everyNDays, startDate, weekdays }: Schedule, date: string): boolean {
-  return (
-    weekdays.includes(weekdayOf(date)) && daysBetween(startDate, date) % (everyNDays ?? 1) === 0
-  );
-}
-
-/** Endless, unless the course has an end. */
-export function* doseDaysFrom(schedule: Schedule, firstDate: string): Generator<string, undefined> {
-  let date = laterOf(firstDate, schedule.startDate);
-  for (; isInCourse(schedule, date); date = addDays(date, 1)) {
-    if (fitsRhythm(schedule, date)) yield date;
-  }
-}
-
 /** The slots at or after an instant, in order. Endless, unless the course has an end. */
 export function* slotsFrom(schedule: Schedule, from: string): Generator<Slot, undefined> {
   // A clock change can push the last dose of the day before past midnight.
@@ -43,7 +26,7 @@ export function* slotsFrom(schedule: Schedule, from: string): Generator<Slot, un
 }
 
 export function slotsOn(schedule: Schedule, date: string): Slot[] {
-  return isInCourse(schedule, date) && fitsRhythm(schedule, date) ? timesOn(schedule, date) : [];
+  return isDoseDay(schedule, date) ? timesOn(schedule, date) : [];
 }
 
 export function lastSlotOf(schedule: Schedule): Slot | undefined {

@@ -1,7 +1,8 @@
 import { localDateOf } from '@companion/core/calendar';
+import { doseDaysFrom } from '@companion/core/dose-days';
 import { DAY, timeBetween } from '@companion/core/durations';
 
-import { doseDaysFrom, type Schedule, slotsOn } from '../doses/schedule.ts';
+import { type Schedule, slotsOn } from '../doses/schedule.ts';
 
 /** A stock that outlasts this many days of doses needs no date. */
 const DOSE_DAYS_COUNTED = 1000;
