@@ -29,8 +29,7 @@ export function createReminders(access: NotificationAccessStandIn, clock: Clock)
     trayIds.delete(id);
   }
 
-  return {
-    ...access,
+  const reminders = {
     exactAlarmsAllowed: async () => exactAlarms,
     requestExactAlarms: async () => (exactAlarms ||= willAllowExactAlarms),
     schedule: async (reminder: Reminder) => {
@@ -83,4 +82,6 @@ export function createReminders(access: NotificationAccessStandIn, clock: Clock)
       willAllowExactAlarms = false;
     },
   };
+  // Beside a spread, Babel would read each getter once and keep that value.
+  return Object.assign(reminders, access);
 }
