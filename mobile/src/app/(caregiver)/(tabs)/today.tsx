@@ -1,14 +1,1 @@
-import { useLingui } from '@lingui/react/macro';
-
-import { HealthGate } from '@/features/navigation/health-gate';
-import { RelativeSwitch } from '@/features/relatives/relative-switch';
-import { TabScreen } from '@/ui/tab-screen';
-
-export default function Today() {
-  const { t } = useLingui();
-  return (
-    <HealthGate title={t`Today`}>
-      <TabScreen title={t`Today`} trailing={<RelativeSwitch />} />
-    </HealthGate>
-  );
-}
+export { TodayScreen as default } from '@/features/today/today-screen';

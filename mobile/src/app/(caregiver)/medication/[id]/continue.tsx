@@ -1,0 +1,1 @@
+export { ContinueMedicationScreen as default } from '@/features/medications/form/new-medication-screens';

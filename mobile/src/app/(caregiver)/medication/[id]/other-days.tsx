@@ -1,0 +1,1 @@
+export { OtherDaysScreen as default } from '@/features/medications/form/new-medication-screens';
