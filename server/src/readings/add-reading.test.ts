@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { createFamily, linkPhone, PASSWORD } from '../../test/families.ts';
-import { familyAtNoon, GLUCOSE } from './test/family.ts';
+import { familyAtNoon, GLUCOSE } from '../../test/readings.ts';
 
 test('a reading that is sent twice at once is saved once', async () => {
   const { add, list } = await familyAtNoon();

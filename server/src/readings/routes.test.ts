@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createFamily } from '../../test/families.ts';
-import { familyAtNoon, GLUCOSE, PRESSURE } from './test/family.ts';
+import { familyAtNoon, GLUCOSE, PRESSURE } from '../../test/readings.ts';
 
 test('a reading is saved from just its own fields, and names who entered it', async () => {
   const { caregiver, relativeId } = await familyAtNoon();

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { newFamily } from '../../../test/fixtures.ts';
+import { newFamily } from './fixtures.ts';
 
 const takenAt = '2027-03-01T09:00:00Z';
 export const GLUCOSE = { type: 'glucose', glucoseMgDl: 112, takenAt };

@@ -1,0 +1,1 @@
+export { ReadingPromptsScreen as default } from '@/features/readings/reading-prompts-screen';

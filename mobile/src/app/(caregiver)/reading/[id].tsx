@@ -1,0 +1,1 @@
+export { CorrectReadingScreen as default } from '@/features/readings/form/correct-reading-screen';

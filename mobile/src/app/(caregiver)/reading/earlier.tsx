@@ -1,0 +1,1 @@
+export { EarlierReadingsScreen as default } from '@/features/readings/earlier-readings-screen';
