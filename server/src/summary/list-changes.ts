@@ -49,7 +49,7 @@ function hasBegun(medication: Medication, { today, timeZone }: Scope): boolean {
 
 /** A step of a taper is one change to a doctor, though it is stored as two medications. */
 function continues(earlier: Medication, later: Medication): boolean {
-  return earlier.continuedBy === later.id && earlier.endDate === addDays(later.startDate, -1);
+  return later.continuesId === earlier.id && earlier.endDate === addDays(later.startDate, -1);
 }
 
 function startOf(

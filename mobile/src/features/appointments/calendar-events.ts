@@ -33,6 +33,11 @@ export function calendarRecordsOf({ database }: CalendarServices, relativeId: st
   );
 }
 
+export async function findCalendarRecord(services: CalendarServices, appointment: Appointment) {
+  const records = await calendarRecordsOf(services, appointment.relativeId);
+  return records.find(({ appointmentId }) => appointmentId === appointment.id);
+}
+
 export async function addToCalendar(
   services: CalendarServices,
   appointment: Appointment,
@@ -42,8 +47,7 @@ export async function addToCalendar(
   if ((await calendar.requestPermission()) !== 'granted') return 'refused';
 
   const event = eventFor(appointment, relative);
-  const records = await calendarRecordsOf(services, relative.id);
-  const known = records.find(({ appointmentId }) => appointmentId === appointment.id);
+  const known = await findCalendarRecord(services, appointment);
   const isStillThere = known && (await calendar.update(known.eventId, event)) === 'updated';
   const eventId = isStillThere ? known.eventId : await calendar.create(event);
   if (eventId === null) return 'noCalendar';

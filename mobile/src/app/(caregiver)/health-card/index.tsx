@@ -1,0 +1,1 @@
+export { HealthCardScreen as default } from '@/features/health-card/health-card-screen';

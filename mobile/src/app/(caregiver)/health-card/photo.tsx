@@ -1,0 +1,1 @@
+export { LargePhotoScreen as default } from '@/features/health-card/large-photo-screen';
