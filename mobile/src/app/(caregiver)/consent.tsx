@@ -1,8 +1,1 @@
-import { useLingui } from '@lingui/react/macro';
-
-import { TabScreen } from '@/ui/tab-screen';
-
-export default function Consent() {
-  const { t } = useLingui();
-  return <TabScreen title={t`Consent`} />;
-}
+export { ConsentScreen as default } from '@/features/consent/consent-screen';

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 import { useSession } from '@/api/session';
 import { useServices } from '@/device/services';
+import { useFinishSignOut } from '@/features/sign-out/pending-sign-out';
 import { themes, useTheme, type Colors } from '@/ui/theme';
 import { ToastProvider } from '@/ui/toast';
 
@@ -19,6 +20,7 @@ export function RootLayout() {
   const { scheme } = useTheme();
   const { splash } = useServices();
   const session = useSession();
+  useFinishSignOut();
 
   useEffect(() => {
     splash.hide();

@@ -1,8 +1,1 @@
-import { useLingui } from '@lingui/react/macro';
-
-import { TabScreen } from '@/ui/tab-screen';
-
-export default function More() {
-  const { t } = useLingui();
-  return <TabScreen title={t`More`} />;
-}
+export { MoreScreen as default } from '@/features/more/more-screen';
