@@ -1,8 +1,1 @@
-import { useLingui } from '@lingui/react/macro';
-
-import { TabScreen } from '@/ui/tab-screen';
-
-export default function Dose() {
-  const { t } = useLingui();
-  return <TabScreen title={t`Dose`} />;
-}
+export { DoseScreen as default } from '@/features/simple-mode/screen/dose-screen';

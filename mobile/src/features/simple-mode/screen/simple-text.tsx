@@ -1,0 +1,44 @@
+import { Text as NativeText, useWindowDimensions, type TextProps } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, simpleTypeScale, space, useTheme, type TextTone } from '@/ui/theme';
+
+export type SimpleVariant = keyof typeof simpleTypeScale;
+
+type Props = Omit<TextProps, 'children'> & {
+  children: string;
+  variant?: SimpleVariant;
+  tone?: TextTone;
+  /** How much of the page's width is taken by padding or an icon beside the text. */
+  inset?: number;
+};
+
+const SMALLEST = simpleTypeScale.body.fontSize;
+/** Twice the smallest. Beyond it a phone has no room for a medicine beside its dose. */
+const LARGEST_WHEN_SCALED = 2 * SMALLEST;
+/** A generous average for the system fonts, as a share of the font's size. */
+const LETTER_WIDTH = 0.58;
+
+/** Text on the relative's phone. It gives up size, down to 28 pt, rather than split a word. */
+export function SimpleText({ variant = 'body', tone = 'ink', inset = 0, style, ...props }: Props) {
+  const { simpleColors } = useTheme();
+  const room = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * space.lg - inset;
+  const longestWord = Math.max(...props.children.split(' ').map((word) => word.length));
+  const largestThatFits = room / (longestWord * LETTER_WIDTH);
+
+  const usual = simpleTypeScale[variant];
+  const fontSize = Math.max(SMALLEST, Math.min(usual.fontSize, Math.floor(largestThatFits)));
+  const lineHeight = Math.round((usual.lineHeight * fontSize) / usual.fontSize);
+  const mostGrowth = Math.min(largestThatFits, LARGEST_WHEN_SCALED) / fontSize;
+
+  return (
+    <NativeText
+      {...props}
+      maxFontSizeMultiplier={Math.max(1, Math.min(mostGrowth, props.maxFontSizeMultiplier ?? 2))}
+      style={[
+        usual,
+        { fontSize, lineHeight, color: simpleColors[tone], textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}
