@@ -1,7 +1,4 @@
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
-
-import { comesUp, startExpo } from '../../scripts/processes.ts';
+import { comesUp, freePort, startExpo } from '../../scripts/processes.ts';
 
 /** Serves the preview on a free port, with its phones pointed at `apiUrl`. */
 export async function startPreview(apiUrl: string) {
@@ -13,12 +10,4 @@ export async function startPreview(apiUrl: string) {
 
   if (!(await comesUp(url, exited.signal))) throw new Error('The preview did not start.');
   return { url, stop: () => void metro.kill() };
-}
-
-async function freePort(): Promise<string> {
-  const probe = createServer().listen(0, 'localhost');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return String(port);
 }

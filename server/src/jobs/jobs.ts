@@ -17,7 +17,7 @@ export const jobs = {
   minute: { run: runMinute, cron: EVERY_MINUTE },
   sendPushes: { run: sendPushes, cron: EVERY_MINUTE },
   sendMail: { run: sendMail, cron: EVERY_MINUTE },
-  checkReceipts: { run: checkReceipts, cron: '3-59/5 * * * *' },
+  checkReceipts: { run: checkReceipts, cron: '*/5 * * * *' },
   clearOldNotices: { run: clearOldNotices, cron: HOURLY },
   clearOldCodes: { run: clearOldCodes, cron: HOURLY },
   clearOldAccountRows: { run: clearOldAccountRows, cron: HOURLY },
