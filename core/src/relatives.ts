@@ -13,6 +13,13 @@ export const relativeInputSchema = z.object({
 });
 export type RelativeInput = z.output<typeof relativeInputSchema>;
 
+/** A field that is left out keeps its value, so that two caregivers' edits don't undo each other. */
+export const relativeChangesSchema = relativeInputSchema
+  .pick({ displayName: true, timeZone: true })
+  .extend({ phone: z.string().nullable().pipe(phoneNumber), glucoseUnit, speaksDoses: z.boolean() })
+  .partial();
+export type RelativeChanges = z.output<typeof relativeChangesSchema>;
+
 export const relativeSchema = z.object({
   id: sentId,
   /** The owner. */
@@ -25,6 +32,11 @@ export const relativeSchema = z.object({
   createdAt: sentInstant,
   /** Set while every medication is on hold, as for a hospital stay. */
   heldSince: sentInstant.nullable(),
+  /** The linked phone, if there is one. */
+  deviceId: sentId.nullable(),
+  phoneLinkedAt: sentInstant.nullable(),
+  /** Changes when health data is deleted, and is null while the owner doesn't consent. */
+  healthRecordOpenedAt: sentInstant.nullable(),
   /** Whether the caregiver who asks is the owner. */
   isOwner: z.boolean(),
   /** Whether the caregiver who asks has muted "Taken" for this relative. */

@@ -1,41 +1,38 @@
-import { randomInt } from 'node:crypto';
-
-import { MINUTE, shifted } from '@companion/core/durations';
-import { byRelative } from '@companion/core/fields';
+import { byId, byRelative } from '@companion/core/fields';
 import {
-  CODE_ALPHABET,
-  CODE_LENGTH,
   deviceTokenSchema,
+  enteredCodeSchema,
   issuedCodeSchema,
-  LINK_CODE_MINUTES,
   redemptionSchema,
 } from '@companion/core/link-codes';
+import { z } from 'zod';
 
-import { caregiverOf, reachRelative } from '../access.ts';
+import { caregiverOf, phoneOf } from '../access.ts';
 import type { App } from '../app.ts';
-import { notFound } from '../refusal.ts';
+import { networkOf } from '../guessing/network-of.ts';
 import type { Services } from '../services.ts';
-import { hashToken, keyedHash, newToken } from '../tokens.ts';
+import { issueLinkCode, linkPhone } from './link-phone.ts';
+import { issueUnlinkCode, unlinkFromAfar, unlinkWithCode } from './unlink-phone.ts';
 
-export function linkingRoutes(app: App, { db, clock, config }: Services): void {
+export function linkingRoutes(app: App, services: Services): void {
+  linkRoutes(app, services);
+  unlinkRoutes(app, services);
+}
+
+function linkRoutes(app: App, services: Services): void {
   app.post(
     '/link-codes',
     {
       config: { access: 'caregiver' },
-      schema: { body: byRelative, response: { 201: issuedCodeSchema } },
+      schema: {
+        summary: "Issue a code that links a relative's phone, and void the one before",
+        body: byRelative,
+        response: { 201: issuedCodeSchema },
+      },
     },
     async (request, reply) => {
-      const relative = await reachRelative(db, caregiverOf(request), request.body.relativeId);
-      const code = Array.from(
-        { length: CODE_LENGTH },
-        () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
-      ).join('');
-      const expiresAt = shifted(clock.now(), LINK_CODE_MINUTES * MINUTE);
-      await db
-        .insertInto('linkCodes')
-        .values({ codeHash: keyedHash(config, code), relativeId: relative.id, expiresAt })
-        .execute();
-      return reply.status(201).send({ code, expiresAt });
+      const issued = await issueLinkCode(services, caregiverOf(request), request.body.relativeId);
+      return reply.status(201).send(issued);
     },
   );
 
@@ -43,29 +40,64 @@ export function linkingRoutes(app: App, { db, clock, config }: Services): void {
     '/link-codes/redeem',
     {
       config: { access: 'anyone' },
-      schema: { body: redemptionSchema, response: { 200: deviceTokenSchema } },
+      schema: {
+        summary: 'Link this phone, in place of any other',
+        body: redemptionSchema,
+        response: { 200: deviceTokenSchema },
+      },
     },
-    async (request) => {
-      const now = clock.now();
-      const { relativeId } = await db
-        .updateTable('linkCodes')
-        .set({ usedAt: now })
-        .where('codeHash', '=', keyedHash(config, request.body.code))
-        .where('usedAt', 'is', null)
-        .returning('relativeId')
-        .executeTakeFirstOrThrow(notFound);
-      const deviceToken = newToken('device');
-      await db
-        .updateTable('devices')
-        .set({ revokedAt: now })
-        .where('relativeId', '=', relativeId)
-        .where('revokedAt', 'is', null)
-        .execute();
-      await db
-        .insertInto('devices')
-        .values({ relativeId, tokenHash: hashToken(deviceToken), linkedAt: now })
-        .execute();
-      return { deviceToken };
+    async (request) => ({
+      deviceToken: await linkPhone(services, request.body, networkOf(request)),
+    }),
+  );
+}
+
+function unlinkRoutes(app: App, services: Services): void {
+  app.post(
+    '/unlink-codes',
+    {
+      config: { access: 'caregiver' },
+      schema: {
+        summary: "Issue a code with which the relative's phone can unlink itself",
+        body: byRelative,
+        response: { 201: issuedCodeSchema },
+      },
+    },
+    async (request, reply) => {
+      const issued = await issueUnlinkCode(services, caregiverOf(request), request.body.relativeId);
+      return reply.status(201).send(issued);
+    },
+  );
+
+  app.post(
+    '/unlink-codes/redeem',
+    {
+      config: { access: 'phone' },
+      schema: {
+        summary: 'Unlink this phone',
+        body: enteredCodeSchema,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await unlinkWithCode(services, phoneOf(request), request.body.code);
+      return reply.status(204).send();
+    },
+  );
+
+  app.delete(
+    '/relatives/:id/phone',
+    {
+      config: { access: 'caregiver' },
+      schema: {
+        summary: "Unlink a relative's phone",
+        params: byId,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await unlinkFromAfar(services, caregiverOf(request), request.params.id);
+      return reply.status(204).send();
     },
   );
 }

@@ -1,62 +1,76 @@
-import { relativeInputSchema, relativeSchema } from '@companion/core/relatives';
-import { sql } from 'kysely';
+import { byId } from '@companion/core/fields';
+import {
+  relativeChangesSchema,
+  relativeInputSchema,
+  relativeSchema,
+} from '@companion/core/relatives';
 import { z } from 'zod';
 
 import { caregiverOf } from '../access.ts';
 import type { App } from '../app.ts';
-import { openHealthRecords } from '../consent/health-records.ts';
-import type { Database } from '../database/database.ts';
+import { changeTimeZone } from '../medications/change-time-zone.ts';
+import { changePlan } from '../plans/change-plan.ts';
 import type { Services } from '../services.ts';
+import { addRelative } from './add-relative.ts';
+import { readRelative, relativesOf } from './select-relatives.ts';
 
-function relativesOf(db: Database, caregiverId: string) {
-  return db
-    .selectFrom('circleMembers')
-    .innerJoin('relatives', 'relatives.id', 'circleMembers.relativeId')
-    .leftJoin('holds', (join) =>
-      join.onRef('holds.relativeId', '=', 'relatives.id').on('holds.endedAt', 'is', null),
-    )
-    .where('circleMembers.caregiverId', '=', caregiverId)
-    .selectAll('relatives')
-    .select([
-      'mutesTaken',
-      'holds.startedAt as heldSince',
-      sql<boolean>`relatives.caregiver_id = ${caregiverId}`.as('isOwner'),
-    ])
-    .orderBy('joinedAt');
-}
+// A relative's details are not health data, so they need no consent.
+const config = { access: 'caregiver' } as const;
 
-export function relativeRoutes(app: App, { db, clock }: Services): void {
+export function relativeRoutes(app: App, services: Services): void {
   app.get(
     '/relatives',
-    { config: { access: 'caregiver' }, schema: { response: { 200: z.array(relativeSchema) } } },
-    (request) => relativesOf(db, caregiverOf(request).id).execute(),
+    {
+      config,
+      schema: {
+        summary: 'List the relatives whom this caregiver looks after',
+        response: { 200: z.array(relativeSchema) },
+      },
+    },
+    (request) => relativesOf(services.db, caregiverOf(request).id).execute(),
   );
 
   app.post(
     '/relatives',
     {
-      config: { access: 'caregiver' },
-      schema: { body: relativeInputSchema, response: { 201: relativeSchema } },
+      config,
+      schema: {
+        summary: 'Add a relative',
+        body: relativeInputSchema,
+        response: { 201: relativeSchema },
+      },
     },
-    async (request, reply) => {
-      const caregiverId = caregiverOf(request).id;
-      const now = clock.now();
-      const relative = await db.transaction().execute(async (db) => {
-        const { id } = await db
-          .insertInto('relatives')
-          .values({ ...request.body, caregiverId, createdAt: now })
-          .returning('id')
+    async (request, reply) =>
+      reply.status(201).send(await addRelative(services, caregiverOf(request), request.body)),
+  );
+
+  app.put(
+    '/relatives/:id',
+    {
+      config,
+      schema: {
+        summary: "Change a relative's details",
+        description:
+          'A field that is left out keeps its value. A new time zone moves the coming doses.',
+        params: byId,
+        body: relativeChangesSchema,
+        response: { 200: relativeSchema },
+      },
+    },
+    (request) => {
+      const caregiver = caregiverOf(request);
+      const { id } = request.params;
+      return changePlan(services, caregiver, id, async (change) => {
+        const { timeZone } = change.relative;
+        const relative = await change.db
+          .updateTable('relatives')
+          .set({ timeZone, ...request.body })
+          .where('id', '=', id)
+          .returningAll()
           .executeTakeFirstOrThrow();
-        await db
-          .insertInto('circleMembers')
-          .values({ relativeId: id, caregiverId, joinedAt: now })
-          .execute();
-        await openHealthRecords(db, caregiverId, now);
-        return relativesOf(db, caregiverId)
-          .where('relatives.id', '=', id)
-          .executeTakeFirstOrThrow();
+        if (relative.timeZone !== timeZone) await changeTimeZone({ ...change, relative });
+        return readRelative(change.db, caregiver.id, id);
       });
-      return reply.status(201).send(relative);
     },
   );
 }

@@ -37,19 +37,30 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       relative_id uuid not null references relatives on delete cascade,
       token_hash bytea not null unique,
       linked_at timestamptz not null,
+      linked_by uuid references caregivers on delete set null,
       revoked_at timestamptz,
       wake_due_at timestamptz
     );
     create index on devices (relative_id);
     create unique index one_phone_a_relative on devices (relative_id) where revoked_at is null;
+    create index on devices (linked_by);
+    create index on devices (revoked_at) where revoked_at is not null;
     create index on devices (wake_due_at) where wake_due_at is not null;
 
-    create table link_codes (
+    -- A code goes with its issuer's place in the circle, and with the phone or record that it is for.
+    create table one_time_codes (
       code_hash bytea primary key,
-      relative_id uuid not null references relatives on delete cascade,
+      kind text not null,
+      relative_id uuid not null,
+      issued_by uuid not null,
+      device_id uuid references devices on delete cascade,
+      health_record_id uuid references health_records on delete cascade,
       expires_at timestamptz not null,
-      used_at timestamptz
+      used_at timestamptz,
+      foreign key (relative_id, issued_by) references circle_members on delete cascade
     );
-    create index on link_codes (relative_id);
+    create index on one_time_codes (relative_id);
+    create index on one_time_codes (device_id) where device_id is not null;
+    create index on one_time_codes (health_record_id) where health_record_id is not null;
   `.execute(db);
 }
