@@ -1,0 +1,30 @@
+import { oneTimeCode } from '@companion/core/link-codes';
+import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useState } from 'react';
+
+import { CodeEntry } from './code-entry';
+import { useRedeemLinkCode } from './redeem';
+
+/** A shared link fills the code in, but only a press links the phone. */
+export function EnterCodeScreen() {
+  const sharedCode = oneTimeCode.safeParse(useLocalSearchParams().code).data ?? '';
+  return <EnterCode key={sharedCode} sharedCode={sharedCode} />;
+}
+
+function EnterCode({ sharedCode }: { sharedCode: string }) {
+  const { t } = useLingui();
+  const router = useRouter();
+  const [code, setCode] = useState(sharedCode);
+
+  return (
+    <CodeEntry
+      title={t`Enter code`}
+      submitLabel={t`Continue`}
+      code={code}
+      onChange={setCode}
+      redeem={useRedeemLinkCode()}
+      onBack={() => router.dismissTo('/start')}
+    />
+  );
+}
