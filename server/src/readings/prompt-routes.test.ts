@@ -55,7 +55,7 @@ test("new times reach the phone's plan, under a new version", async () => {
 
   const after = await relativePhone.get('/phone/plan');
   expect(after.version).toBeGreaterThan(before.version);
-  expect(after.readingPrompts[0]).toMatchObject({ type: 'glucose', localTime: '07:15' });
+  expect(after.readingPrompts[0]).toEqual({ type: 'glucose', at: '2027-03-01T07:15:00.000Z' });
 });
 
 test('the same time twice is refused', async () => {
