@@ -16,7 +16,11 @@ export type RelativeInput = z.output<typeof relativeInputSchema>;
 /** A field that is left out keeps its value, so that two caregivers' edits don't undo each other. */
 export const relativeChangesSchema = relativeInputSchema
   .pick({ displayName: true, timeZone: true })
-  .extend({ phone: z.string().nullable().pipe(phoneNumber), glucoseUnit, speaksDoses: z.boolean() })
+  .extend({
+    phone: z.string().nullish().pipe(phoneNumber).nonoptional(),
+    glucoseUnit,
+    speaksDoses: z.boolean(),
+  })
   .partial();
 export type RelativeChanges = z.output<typeof relativeChangesSchema>;
 

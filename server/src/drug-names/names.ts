@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 
 import type { Drug, NamesInCountry } from './drug.ts';
 import { drugs } from './drugs.ts';
-import { fold } from './fold.ts';
+import { fold } from '@companion/core/fold';
 
 const ID_LENGTH = 12;
 
