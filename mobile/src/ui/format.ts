@@ -4,6 +4,7 @@ import type { Language } from '@companion/core/fields';
 import { msg } from '@lingui/core/macro';
 import type { Locale } from '@/device/locale';
 import { createI18n } from '@/locales/i18n';
+import { cityName } from './city-name';
 
 type Settings = {
   locale: Pick<Locale, 'language' | 'languageTag' | 'timeZone' | 'uses24HourClock'>;
@@ -98,7 +99,7 @@ export function createFormat({
         minimumFractionDigits: decimals ?? 0,
         maximumFractionDigits: decimals ?? 2,
       }).format(value),
-    city: (zone = timeZone) => zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' '),
+    city: (zone = timeZone) => cityName(zone, language),
   };
 }
 

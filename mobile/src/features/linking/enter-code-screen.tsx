@@ -1,14 +1,14 @@
-import { oneTimeCode } from '@companion/core/link-codes';
 import { useLingui } from '@lingui/react/macro';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { CodeEntry } from './code-entry';
 import { useRedeemLinkCode } from './redeem';
+import { useSharedCode } from './use-shared-code';
 
 /** A shared link fills the code in, but only a press links the phone. */
 export function EnterCodeScreen() {
-  const sharedCode = oneTimeCode.safeParse(useLocalSearchParams().code).data ?? '';
+  const sharedCode = useSharedCode();
   return <EnterCode key={sharedCode} sharedCode={sharedCode} />;
 }
 

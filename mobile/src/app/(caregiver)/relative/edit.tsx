@@ -1,0 +1,1 @@
+export { EditRelativeScreen as default } from '@/features/relatives/edit-relative-screen';

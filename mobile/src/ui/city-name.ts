@@ -1,0 +1,68 @@
+import type { Language } from '@companion/core/fields';
+
+/** Where people don't write a place as its time zone spells it. */
+const NAMES: Record<Language, Record<string, string>> = {
+  en: { Canary: 'Canary Islands', Easter: 'Easter Island', Faroe: 'Faroe Islands' },
+  es: {
+    Algiers: 'Argel',
+    Amsterdam: 'Ámsterdam',
+    Asuncion: 'Asunción',
+    Athens: 'Atenas',
+    Belgrade: 'Belgrado',
+    Belize: 'Belice',
+    Berlin: 'Berlín',
+    Bogota: 'Bogotá',
+    Brussels: 'Bruselas',
+    Bucharest: 'Bucarest',
+    Cairo: 'El Cairo',
+    Canary: 'Canarias',
+    Cancun: 'Cancún',
+    'Cape Verde': 'Cabo Verde',
+    'Ciudad Juarez': 'Ciudad Juárez',
+    Copenhagen: 'Copenhague',
+    Curacao: 'Curazao',
+    Damascus: 'Damasco',
+    Dubai: 'Dubái',
+    Dublin: 'Dublín',
+    Easter: 'Isla de Pascua',
+    Faroe: 'Islas Feroe',
+    Galapagos: 'Galápagos',
+    Havana: 'La Habana',
+    Istanbul: 'Estambul',
+    Jakarta: 'Yakarta',
+    Jerusalem: 'Jerusalén',
+    Johannesburg: 'Johannesburgo',
+    Kolkata: 'Calcuta',
+    Kyiv: 'Kiev',
+    Lisbon: 'Lisboa',
+    London: 'Londres',
+    'Los Angeles': 'Los Ángeles',
+    Luxembourg: 'Luxemburgo',
+    'Mexico City': 'Ciudad de México',
+    Moscow: 'Moscú',
+    'New York': 'Nueva York',
+    Panama: 'Panamá',
+    Paris: 'París',
+    'Port-au-Prince': 'Puerto Príncipe',
+    Prague: 'Praga',
+    Riyadh: 'Riad',
+    Rome: 'Roma',
+    Seoul: 'Seúl',
+    Shanghai: 'Shanghái',
+    Singapore: 'Singapur',
+    Stockholm: 'Estocolmo',
+    Sydney: 'Sídney',
+    Tehran: 'Teherán',
+    Tokyo: 'Tokio',
+    Tunis: 'Túnez',
+    Vienna: 'Viena',
+    Warsaw: 'Varsovia',
+    Zurich: 'Zúrich',
+  },
+};
+
+/** The place that a time zone is named after. */
+export function cityName(timeZone: string, language: Language): string {
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return NAMES[language][city] ?? city;
+}
