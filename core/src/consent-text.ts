@@ -59,7 +59,7 @@ export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
     },
     where: {
       title: 'Dónde se guarda',
-      text: 'En el servidor de este servicio. Los teléfonos de quienes cuidan guardan una copia, y el de tu familiar, su propio plan, para funcionar sin conexión. La foto de la tarjeta sanitaria nunca sale del teléfono que la tomó.',
+      text: 'En el servidor de este servicio. Los teléfonos de quienes cuidan guardan una copia, y el de tu familiar, su propio plan, para funcionar sin conexión. La foto de la tarjeta de salud nunca sale del teléfono que la tomó.',
     },
     who: {
       title: 'Quién lo ve',

@@ -2,7 +2,12 @@ import type { Passage } from '@companion/core/consent-text';
 import type { Language } from '@companion/core/fields';
 import escapeHtml from 'escape-html';
 
-import type { Page } from './texts.ts';
+export interface Page {
+  title: string;
+  /** A link shown as a button, large enough for a relative. */
+  action?: { label: string; href: string };
+  passages: Passage[];
+}
 
 const APP_NAME = 'Elderly Care Companion';
 
@@ -22,9 +27,14 @@ const STYLE = `
   header * { padding: 0.75rem 0; color: var(--brand) }
   h1 { font-size: 1.875rem; line-height: 1.2 }
   h2 { margin: 1.75rem 0 0.25rem; font-size: 1.1875rem }
-  p { margin: 0 }`;
+  p { margin: 0 }
+  .action {
+    display: block; padding: 1.25rem 1rem; border-radius: 18px; text-align: center;
+    font-size: 1.75rem; font-weight: 700; text-decoration: none;
+    background: var(--brand); color: var(--paper)
+  }`;
 
-export function renderPage({ title, passages }: Page, language: Language): string {
+export function renderPage({ title, action, passages }: Page, language: Language): string {
   return `<!doctype html>
 <html lang="${language}">
 <head>
@@ -37,6 +47,7 @@ export function renderPage({ title, passages }: Page, language: Language): strin
 <header><strong>${APP_NAME}</strong>${LINK_TO_OTHER_LANGUAGE[language]}</header>
 <main>
 <h1>${escapeHtml(title)}</h1>
+${action ? `<a class="action" href="${escapeHtml(action.href)}">${escapeHtml(action.label)}</a>` : ''}
 ${passages.map(renderPassage).join('\n')}
 </main>
 </body>

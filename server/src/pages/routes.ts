@@ -1,9 +1,6 @@
-import { language as languageSchema, type Language } from '@companion/core/fields';
-import { z } from 'zod';
-
 import type { App } from '../app.ts';
 import type { Services } from '../services.ts';
-import { renderPage } from './render-page.ts';
+import { pageQuery, sendPage } from './send-page.ts';
 import { deletionPage, privacyPage } from './texts.ts';
 
 const PAGES = [
@@ -18,21 +15,12 @@ const PAGES = [
 /** The two public pages that the app stores ask for. */
 export function pageRoutes(app: App, { config }: Services): void {
   const contact = config.PRIVACY_CONTACT ?? config.MAIL_FROM;
-  const querystring = z.object({ language: languageSchema.optional() });
 
   for (const { path, summary, write } of PAGES) {
-    const options = { config: { access: 'anyone' }, schema: { summary, querystring } } as const;
-    app.get(path, options, ({ query, headers }, reply) => {
-      const language = query.language ?? browserLanguage(headers['accept-language']);
-      return reply
-        .type('text/html; charset=utf-8')
-        .header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'")
-        .send(renderPage(write(language, contact), language));
-    });
+    app.get(
+      path,
+      { config: { access: 'anyone' }, schema: { summary, querystring: pageQuery } },
+      (request, reply) => sendPage(request, reply, (language) => write(language, contact)),
+    );
   }
-}
-
-/** The first of our languages in the browser's list, which comes in order of preference. */
-function browserLanguage(accepted = ''): Language {
-  return languageSchema.catch('en').parse(/\b(en|es)\b/.exec(accepted)?.[0]);
 }

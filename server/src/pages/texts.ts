@@ -1,16 +1,8 @@
-import {
-  CONSENT_TOPICS,
-  FURTHER_TOPICS,
-  type Passage,
-  PRIVACY_TEXT,
-} from '@companion/core/consent-text';
+import { CONSENT_TOPICS, FURTHER_TOPICS, PRIVACY_TEXT } from '@companion/core/consent-text';
 import { DISCLAIMER } from '@companion/core/disclaimer';
 import type { Language } from '@companion/core/fields';
 
-export interface Page {
-  title: string;
-  passages: Passage[];
-}
+import type { Page } from './render-page.ts';
 
 const en = (contact: string) => ({
   privacyTitle: 'Privacy policy',
