@@ -47,3 +47,14 @@ export const relativeSchema = z.object({
   mutesTaken: z.boolean(),
 });
 export type Relative = z.output<typeof relativeSchema>;
+
+const movedDosesSchema = z.object({
+  nextDoseAt: sentInstant.nullable(),
+  leftOutToday: z.array(z.string()),
+});
+export type MovedDoses = z.output<typeof movedDosesSchema>;
+
+export const savedRelativeSchema = relativeSchema.extend({
+  movedDoses: movedDosesSchema.nullable().describe('What a change of time zone did to the doses.'),
+});
+export type SavedRelative = z.output<typeof savedRelativeSchema>;

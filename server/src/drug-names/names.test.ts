@@ -1,8 +1,8 @@
+import { fold } from '@companion/core/fold';
 import { medicationName } from '@companion/core/medications';
 import { expect, test } from 'vitest';
 
 import { drugs } from './drugs.ts';
-import { fold } from '@companion/core/fold';
 import { drugNames } from './names.ts';
 
 const suggestions = drugNames.map(({ suggestion }) => suggestion);

@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 
+import { fold } from '@companion/core/fold';
+
 import type { Drug, NamesInCountry } from './drug.ts';
 import { drugs } from './drugs.ts';
-import { fold } from '@companion/core/fold';
 
 const ID_LENGTH = 12;
 

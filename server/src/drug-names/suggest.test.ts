@@ -1,6 +1,6 @@
+import { fold } from '@companion/core/fold';
 import { expect, test } from 'vitest';
 
-import { fold } from '@companion/core/fold';
 import { drugNames } from './names.ts';
 import { suggestDrugNames } from './suggest.ts';
 

@@ -1,6 +1,6 @@
+import { fold } from '@companion/core/fold';
 import type { Suggestion } from '@companion/core/medications';
 
-import { fold } from '@companion/core/fold';
 import { drugNames } from './names.ts';
 
 const MAX_SUGGESTIONS = 5;

@@ -3,16 +3,16 @@ import {
   relativeChangesSchema,
   relativeInputSchema,
   relativeSchema,
+  savedRelativeSchema,
 } from '@companion/core/relatives';
 import { z } from 'zod';
 
 import { caregiverOf } from '../access.ts';
 import type { App } from '../app.ts';
-import { changeTimeZone } from '../medications/change-time-zone.ts';
-import { changePlan } from '../plans/change-plan.ts';
 import type { Services } from '../services.ts';
 import { addRelative } from './add-relative.ts';
-import { readRelative, relativesOf } from './select-relatives.ts';
+import { editRelative } from './edit-relative.ts';
+import { relativesOf } from './select-relatives.ts';
 
 // A relative's details are not health data, so they need no consent.
 const config = { access: 'caregiver' } as const;
@@ -54,23 +54,9 @@ export function relativeRoutes(app: App, services: Services): void {
           'A field that is left out keeps its value. A new time zone moves the coming doses.',
         params: byId,
         body: relativeChangesSchema,
-        response: { 200: relativeSchema },
+        response: { 200: savedRelativeSchema },
       },
     },
-    (request) => {
-      const caregiver = caregiverOf(request);
-      const { id } = request.params;
-      return changePlan(services, caregiver, id, async (change) => {
-        const { timeZone } = change.relative;
-        const relative = await change.db
-          .updateTable('relatives')
-          .set({ timeZone, ...request.body })
-          .where('id', '=', id)
-          .returningAll()
-          .executeTakeFirstOrThrow();
-        if (relative.timeZone !== timeZone) await changeTimeZone({ ...change, relative });
-        return readRelative(change.db, caregiver.id, id);
-      });
-    },
+    (request) => editRelative(services, caregiverOf(request), request.params.id, request.body),
   );
 }

@@ -9,12 +9,12 @@ import { useRouter } from 'expo-router';
 import { HealthGate } from '@/features/navigation/health-gate';
 import { Banner } from '@/ui/banner';
 import { FormScreen } from '@/ui/form-screen';
-import { useToast } from '@/ui/toast';
 import { useSchemaForm } from '@/ui/use-schema-form';
 
 import { useRelative } from './current-relative';
 import { useRelativeCalls } from './queries';
 import { RelativeFields } from './relative-fields';
+import { useSaySaved } from './use-say-saved';
 
 export function EditRelativeScreen() {
   const { t } = useLingui();
@@ -28,7 +28,7 @@ export function EditRelativeScreen() {
 function DetailsForm() {
   const { t } = useLingui();
   const router = useRouter();
-  const toast = useToast();
+  const saySaved = useSaySaved();
   const calls = useRelativeCalls();
   const { id, displayName, timeZone, phone, glucoseUnit } = useRelative();
   const form = useSchemaForm(relativeInputSchema, {
@@ -42,8 +42,7 @@ function DetailsForm() {
   async function save(input: RelativeInput) {
     // The other fields are left out, since another caregiver may have changed them meanwhile.
     const edited = Object.entries(input).filter(([field]) => field in dirtyFields);
-    await calls.change(id, relativeChangesSchema.parse(Object.fromEntries(edited)));
-    toast(t`Details saved`);
+    saySaved(await calls.change(id, relativeChangesSchema.parse(Object.fromEntries(edited))));
     router.back();
   }
 

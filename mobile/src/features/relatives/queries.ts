@@ -1,6 +1,7 @@
 import { MINUTE } from '@companion/core/durations';
 import {
   relativeSchema,
+  savedRelativeSchema,
   type Relative,
   type RelativeChanges,
   type RelativeInput,
@@ -28,7 +29,7 @@ export function useRelativeCalls() {
   const queryClient = useQueryClient();
   const refreshRelative = useRefreshRelative();
 
-  function keep(saved: Relative): Relative {
+  function keep<Saved extends Relative>(saved: Saved): Saved {
     queryClient.setQueryData<Relative[]>(relativesKey, (known = []) =>
       known.some(({ id }) => id === saved.id)
         ? known.map((relative) => (relative.id === saved.id ? saved : relative))
@@ -42,7 +43,7 @@ export function useRelativeCalls() {
   return {
     add: (input: RelativeInput) => api.post('/relatives', relativeSchema, input).then(keep),
     change: (id: string, changes: RelativeChanges) =>
-      api.put(`/relatives/${id}`, relativeSchema, changes).then(keep),
+      api.put(`/relatives/${id}`, savedRelativeSchema, changes).then(keep),
     join: (code: string) => api.post('/invitations/redeem', relativeSchema, { code }).then(keep),
     muteTaken: (id: string, mutesTaken: boolean) =>
       api.put(`/relatives/${id}/alerts`, relativeSchema, { mutesTaken }).then(keep),
