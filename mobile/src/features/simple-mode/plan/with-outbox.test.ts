@@ -28,3 +28,18 @@ test('a tap holds back no other medicine', () => {
     'Enalapril 08:00 pending',
   ]);
 });
+
+test("a tap holds back a taper's next step that has replaced its dose", () => {
+  const nextStep = { ...morning, id: 'another dose', medicationId: 'another medication' };
+
+  expect(afterTheTap([nextStep])).toEqual(['Metformin 08:00 taken']);
+});
+
+test('a tap leaves a second entry of the same name and time to be taken', () => {
+  const secondEntry = { ...morning, id: 'another dose', medicationId: 'another medication' };
+
+  expect(afterTheTap([morning, secondEntry])).toEqual([
+    'Metformin 08:00 taken',
+    'Metformin 08:00 pending',
+  ]);
+});

@@ -17,7 +17,8 @@ export function tapOn(dose: PlannedDose, plan: Plan, confirmedAt: string): Tap {
 export function withOutbox(plan: Plan, outbox: Entry[]): Plan {
   const taps = outbox.filter((entry) => entry.kind === 'tap');
   const answered = outbox.flatMap((entry) => (entry.kind === 'reading' ? entry.promptId : []));
-  const untouched = plan.doses.filter((dose) => !taps.some((tap) => standsFor(tap, dose)));
+  const covered = new Set(taps.flatMap((tap) => dosesCoveredBy(tap, plan.doses)));
+  const untouched = plan.doses.filter((dose) => !covered.has(dose));
   const taken = taps.map(({ dose, confirmedAt }): PlannedDose => ({
     ...dose,
     status: 'taken',
@@ -40,9 +41,14 @@ export function withOutbox(plan: Plan, outbox: Entry[]): Plan {
  * The 08:30 dose has another id, and the server withdraws it only once it hears of the tap. Until
  * then the tap holds back that medication up to the time when it was next due anyway.
  */
-function standsFor(tap: Tap, dose: PlannedDose): boolean {
-  if (dose.id === tap.dose.id) return true;
-  if (dose.medicationId !== tap.dose.medicationId || !isUnanswered(dose)) return false;
-  const until = tap.nextDoseAt ?? shifted(tap.dose.scheduledAt, DAY);
-  return dose.scheduledAt < until && dose.scheduledAt > shifted(tap.dose.scheduledAt, -DAY);
+function dosesCoveredBy({ dose: tapped, nextDoseAt }: Tap, doses: PlannedDose[]): PlannedDose[] {
+  const itself = doses.filter(({ id }) => id === tapped.id);
+  // A dose that has left the plan may live on in a taper's next step, which has the same name.
+  const isItsMedicine = ({ medicationId, name }: PlannedDose) =>
+    medicationId === tapped.medicationId || (itself.length === 0 && name === tapped.name);
+  const from = shifted(tapped.scheduledAt, -DAY);
+  const until = nextDoseAt ?? shifted(tapped.scheduledAt, DAY);
+
+  const near = doses.filter(({ scheduledAt }) => from < scheduledAt && scheduledAt < until);
+  return [...itself, ...near.filter(isItsMedicine).filter(isUnanswered)];
 }

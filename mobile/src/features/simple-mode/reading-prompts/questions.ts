@@ -30,8 +30,8 @@ export function firstQuestion(type: ReadingType, unit: GlucoseUnit): Question {
   }
   return {
     measure: 'systolic',
-    label: msg`High number (SYS)`,
+    label: msg`High number`,
     schema: measures.systolic,
-    next: { measure: 'diastolic', label: msg`Low number (DIA)`, schema: measures.diastolic },
+    next: { measure: 'diastolic', label: msg`Low number`, schema: measures.diastolic },
   };
 }

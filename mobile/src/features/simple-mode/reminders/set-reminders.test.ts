@@ -139,3 +139,21 @@ test('an appointment rings the evening before, without its title', async () => {
   );
   expect(JSON.stringify(reminders.scheduled)).not.toContain('Oncology');
 });
+
+test('two readings asked for at one time ring once', async () => {
+  const { phone, reminders, server, relative } = await syncedPhone({ paused: true });
+  const daily = { relativeId: relative.id, localTime: '07:30' };
+  const prompts = [
+    { ...daily, type: 'glucose' },
+    { ...daily, type: 'bloodPressure' },
+  ];
+  await server.db.insertInto('readingPrompts').values(prompts).execute();
+  server.clock.set(at('07:00'));
+
+  await phone.sync();
+
+  expect(inWords(reminders.scheduled.slice(0, 2))).toEqual([
+    '03-01T07:30 Time for your 07:30 reading',
+    '03-02T07:30 Time for your 07:30 reading',
+  ]);
+});

@@ -120,3 +120,12 @@ test('by default nothing is read aloud', async () => {
   expect(phone.getByText('Metformin')).toBeOnTheScreen();
   expect(phone.services.speech.spoken).toEqual([]);
 });
+
+test('a phone that a caregiver unlinks returns to Enter code, with no reminder left', async () => {
+  const { phone, caregiver, relative } = await openScreenAt('07:00');
+
+  await caregiver.delete(`/relatives/${relative.id}/phone`);
+
+  expect(await phone.findByRole('heading', { name: 'Enter code' })).toBeOnTheScreen();
+  expect(phone.services.reminders.scheduled).toEqual([]);
+});

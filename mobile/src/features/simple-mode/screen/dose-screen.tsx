@@ -6,6 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 
 import { useServices } from '@/device/services';
+import { UnlinkPrompt } from '@/features/linking/unlink-prompt';
 import { useNow } from '@/ui/use-now';
 
 import { useLinkedPhone } from '../sync/use-linked-phone';
@@ -26,9 +27,19 @@ export function DoseScreen() {
   useNow();
   const now = clock.now().toISOString();
 
-  if (plan === undefined) return null;
+  function askForUnlinkCode() {
+    setUnlinking(true);
+    // An unlinked phone can no longer hand in its outbox.
+    phone.sync().catch(crashReports.reportError);
+  }
 
-  const header = <Header plan={plan} now={now} onHeld={() => setUnlinking(true)} />;
+  if (plan === undefined) return null;
+  if (isUnlinking) {
+    const unlink = () => void phone.unlink().catch(crashReports.reportError);
+    return <UnlinkPrompt onUnlinked={unlink} onClose={() => setUnlinking(false)} />;
+  }
+
+  const header = <Header plan={plan} now={now} onHeld={askForUnlinkCode} />;
   if (!plan) return <AwaitingPlan header={header} isOutOfReach={isOutOfReach} />;
 
   const { caregiverName } = plan;

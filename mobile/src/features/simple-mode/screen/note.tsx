@@ -14,10 +14,10 @@ interface Props {
   icon: LucideIcon;
   tone?: 'success' | 'brand';
   title?: string;
-  lines: string[];
+  lines?: string[];
 }
 
-export function Note({ icon, tone, title, lines }: Props) {
+export function Note({ icon, tone, title, lines = [] }: Props) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const isIconBeside = width / fontScale >= WIDTH_FOR_ICON_BESIDE;

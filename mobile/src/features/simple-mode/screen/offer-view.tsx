@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
+import { Column } from '@/ui/layout';
+import { space } from '@/ui/theme';
 import { useFormat } from '@/ui/use-format';
 
 import type { Offer } from '../plan/dose-on-offer';
@@ -62,8 +64,10 @@ function MissedDose({ scene, offer: { dose } }: Props) {
       </SimpleText>
       <Medicine dose={dose} />
       <SimpleText tone="warning">{ifNot}</SimpleText>
-      <NextTime scene={scene} tone="quiet" />
-      <AppointmentNotes scene={scene} />
+      <Column style={{ marginTop: space.xl }}>
+        <NextTime scene={scene} tone="quiet" />
+        <AppointmentNotes scene={scene} />
+      </Column>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useServices } from '@/device/services';
 import { doseOnOffer } from '../plan/dose-on-offer';
 import { tapOn } from '../plan/with-outbox';
 import { openPrompt, promptIdOf } from '../reading-prompts/open-prompt';
+import { PromptView } from '../reading-prompts/prompt-view';
 import { PermissionView } from '../reminders/permission-view';
 import { useReminderAccess } from '../reminders/use-reminder-access';
 import type { LinkedPhone } from '../sync/linked-phone';
@@ -52,6 +53,18 @@ export function PlanView({ phone, scene }: { phone: LinkedPhone; scene: Scene })
   }
 
   const prompt = openPrompt(plan, scene.now);
+  if (prompt) {
+    const id = promptIdOf(prompt);
+    return (
+      <PromptView
+        key={id}
+        scene={scene}
+        prompt={prompt}
+        hasFailed={failedId === id}
+        onAnswer={record}
+      />
+    );
+  }
 
   if (obstacle) return <PermissionView scene={scene} obstacle={obstacle} onPress={overcome} />;
   return <RestView scene={scene} />;

@@ -36,7 +36,7 @@ export function SimpleText({ variant = 'body', tone = 'ink', inset = 0, style, .
       maxFontSizeMultiplier={Math.max(1, Math.min(mostGrowth, props.maxFontSizeMultiplier ?? 2))}
       style={[
         usual,
-        { fontSize, lineHeight, color: simpleColors[tone], textAlign: 'center' },
+        { fontSize, lineHeight, color: simpleColors[tone], textAlign: 'center', maxWidth: '100%' },
         style,
       ]}
     />
