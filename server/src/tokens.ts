@@ -5,8 +5,8 @@ import type { Config } from './config.ts';
 const PREFIXES = { session: 'cs_', device: 'dv_', challenge: 'ch_' };
 
 /** The prefix tells an unknown phone, which must wipe itself, from an unknown session. */
-export function newToken(kind: keyof typeof PREFIXES): string {
-  return PREFIXES[kind] + randomBytes(32).toString('base64url');
+export function newToken(kind: keyof typeof PREFIXES, secret: Buffer = randomBytes(32)): string {
+  return PREFIXES[kind] + secret.toString('base64url');
 }
 
 /** A code for a person to type. */

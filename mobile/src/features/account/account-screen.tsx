@@ -2,8 +2,6 @@ import type { Account } from '@companion/core/accounts';
 import { useLingui } from '@lingui/react/macro';
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Pencil from 'lucide-react-native/icons/pencil';
 
 import { Card } from '@/ui/card';
 import { Column } from '@/ui/layout';
@@ -44,16 +42,8 @@ function Overview({ account }: { account: Account }) {
       </Card>
       <ConfirmEmailBanner />
       <RowGroup>
-        <Row
-          icon={Pencil}
-          title={t`Edit contact details`}
-          onPress={() => router.push('/account/contact')}
-        />
-        <Row
-          icon={KeyRound}
-          title={t`Change password`}
-          onPress={() => router.push('/account/password')}
-        />
+        <Row title={t`Edit contact details`} onPress={() => router.push('/account/contact')} />
+        <Row title={t`Change password`} onPress={() => router.push('/account/password')} />
       </RowGroup>
     </>
   );

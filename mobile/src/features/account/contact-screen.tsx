@@ -50,7 +50,6 @@ function ContactForm({ account: { displayName, email, phone } }: { account: Acco
         control={control}
         name="phone"
         label={t`Your phone number (optional)`}
-        hint={t`Your relative's phone shows it when they should call you.`}
         keyboardType="phone-pad"
         autoComplete="tel"
       />

@@ -48,7 +48,7 @@ export function NewPasswordField<Values extends FieldValues>(props: TextFieldPro
   const minimum = SHORTEST_PASSWORD;
   return (
     <PasswordField
-      hint={t`At least ${minimum} characters. A few unrelated words work well.`}
+      hint={t`At least ${minimum} characters. Try three random words.`}
       autoComplete="new-password"
       {...props}
     />

@@ -47,14 +47,13 @@ export function TwoHomes() {
           <Path d="M0 280c110-18 220 4 340 44v16H0Z" fill={scene.near} />
         </G>
         <Path
-          d="M88 176c14-84 118-104 164-40"
+          d="M88 176q7-43 40-62M252 136q-20-27-49-34"
           fill="none"
           stroke={colors.brand}
           strokeWidth={4}
           strokeDasharray="0.1 10"
           strokeLinecap="round"
         />
-        <Circle cx={164} cy={100} r={36} fill={scene.sky} />
         <Circle cx={164} cy={100} r={29} fill={colors.brand} />
         <Path
           d="m151 101 9 9 17-19"

@@ -28,7 +28,7 @@ export function WelcomeScreen() {
       <TwoHomes />
       <Column gap="sm">
         <Text variant="largeTitle" center>{t`Close, even from afar`}</Text>
-        <Text center>{t`One tap confirms each dose, and whoever cares knows at once.`}</Text>
+        <Text center>{t`One tap confirms each dose, and the family knows at once.`}</Text>
         <Text variant="detail" tone="quiet" center>
           {t`Free. No adverts. No location tracking.`}
         </Text>

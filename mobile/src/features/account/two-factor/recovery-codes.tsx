@@ -51,5 +51,5 @@ export function RecoveryCodes({ codes, onSaved }: { codes: string[]; onSaved: ()
 }
 
 const styles = StyleSheet.create({
-  code: { flexGrow: 1, minWidth: '47%', letterSpacing: 0.5, fontVariant: ['tabular-nums'] },
+  code: { flexGrow: 1, minWidth: '47%', fontVariant: ['tabular-nums'] },
 });

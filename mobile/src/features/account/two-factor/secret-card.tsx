@@ -16,7 +16,7 @@ export function SecretCard({ secret, uri }: Authenticator) {
   return (
     <Card>
       <Text variant="detail" tone="quiet" center>
-        {t`Or scan this from another device, or copy the key.`}
+        {t`Or use this QR code, or the key below.`}
       </Text>
       <View accessible role="img" aria-label={t`QR code for your authenticator`} style={styles.qr}>
         <QRCode value={uri} size={168} />
