@@ -72,7 +72,7 @@ function Cottage({ scene }: { scene: Scene }) {
   return (
     <G>
       <Path d="M162 258h5v30h-5Z" fill={TILES} />
-      <Rect x={149} y={218} width={31} height={48} rx={15.5} fill={scene.tree} />
+      <Path d="M149 233.5a15.5 15.5 0 0 1 31 0v17a15.5 15.5 0 0 1-31 0Z" fill={scene.tree} />
       <Path d="M44 226h88v60H44ZM108 192h12v26h-12Z" fill={scene.wall} />
       <Path
         d="m37 228 51-36 51 36Z"
@@ -93,9 +93,9 @@ function Cottage({ scene }: { scene: Scene }) {
 function Flats({ scene }: { scene: Scene }) {
   return (
     <G>
-      <Rect x={278} y={180} width={36} height={70} rx={5} fill={scene.near} />
-      <Rect x={214} y={198} width={30} height={52} rx={5} fill={scene.near} />
-      <Rect x={234} y={150} width={52} height={100} rx={6} fill={scene.wall} />
+      <Path d="M278 180h31q5 0 5 5v65h-36Z" fill={scene.near} />
+      <Path d="M214 203q0-5 5-5h25v52h-30Z" fill={scene.near} />
+      <Path d="M234 156q0-6 6-6h40q6 0 6 6v94h-52Z" fill={scene.wall} />
       <Path d="M244 162h12v13h-12Z" fill={LAMPLIGHT} />
       <Path
         d="M264 162h12v13h-12Zm-20 22h12v13h-12Zm20 0h12v13h-12Zm-20 22h12v13h-12Zm20 0h12v13h-12Z"
