@@ -1,5 +1,5 @@
 import { SECOND } from '@companion/core/durations';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
 
 import type { AccountTables } from '../accounts/tables.ts';
@@ -38,6 +38,8 @@ export function createPool(config: Config, log: Log, size = config.DATABASE_POOL
     max: size,
     types,
     keepAlive: true,
+    // Every statement here is short and has an index, which these keep the planner from doubting.
+    options: '-c jit=off -c random_page_cost=1.1 -c max_parallel_workers_per_gather=0',
     connectionTimeoutMillis: DATABASE_TIMEOUT,
     statement_timeout: DATABASE_TIMEOUT,
     // A stalled PostgreSQL can't enforce its own time-out.
@@ -51,7 +53,7 @@ export function createPool(config: Config, log: Log, size = config.DATABASE_POOL
   return pool;
 }
 
-export function createDatabase(pool: pg.Pool): Database {
+export function createDatabase(pool: PostgresPool): Database {
   return new Kysely({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ underscoreBetweenUppercaseLetters: true })],

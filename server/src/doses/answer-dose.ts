@@ -12,7 +12,7 @@ import { notFound, Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { markTaken } from './mark-taken.ts';
 import { replan } from './replan.ts';
-import { findDose } from './select-doses.ts';
+import { findDose, lockDose } from './select-doses.ts';
 
 interface Answering extends PlanChange {
   caregiver: Caregiver;
@@ -32,8 +32,8 @@ export async function answerDose(
 
   const notices = await changePlan(services, caregiver, found.relativeId, async (change) => {
     const medication = await lockMedication(change, found.medicationId, { evenDeleted: true });
-    const locking = change.db.selectFrom('doses').selectAll().where('id', '=', id).forUpdate();
-    const dose = await locking.executeTakeFirstOrThrow(notFound);
+    const dose = await lockDose(change.db, id);
+    if (!dose) throw notFound();
     return answer({ ...change, caregiver, medication, dose });
   });
   services.announcer.notices(notices);
@@ -50,7 +50,8 @@ export async function mark(answering: Answering, confirmedAt: string): Promise<W
     const message = /* i18n */ 'That is more than a day before this dose.';
     throw new Refusal(400, 'outside_dose_window', message, { field: 'confirmedAt' });
   }
-  const taken = await markTaken(answering, { doseId: dose.id, caller: caregiver, confirmedAt });
+  const marks = [{ doseId: dose.id, relativeId: dose.relativeId, confirmedAt }];
+  const [taken] = await markTaken(answering, marks, { by: caregiver.id });
   return taken?.notices ?? [];
 }
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { linesOn, noticeTypesOf, takeAt } from '../../test/doses.ts';
-import { linkPhone } from '../../test/families.ts';
+import { createFamily, linkPhone } from '../../test/families.ts';
 import { familyWithDoseAt } from '../../test/fixtures.ts';
 
 const NINE = '2027-03-01T09:00:00Z';
@@ -99,4 +99,19 @@ test('a replaced phone learns nothing of a later dose by backdating a tap', asyn
   await takeAt({ ...family, relativePhone: newPhone }, family.dose, NINE);
 
   expect(await tap(family, '2027-03-01T05:00:00Z')).toMatchObject({ status: 401 });
+});
+
+test("a stranger's tap that shares a statement with the real one learns nothing", async () => {
+  const family = await familyWithDoseAt(NINE);
+  const others = await createFamily(family.server);
+  const tapFrom = ({ token }) =>
+    family.server.app
+      .inject()
+      .post(`/doses/${family.dose.id}/confirm`)
+      .headers({ authorization: `Bearer ${token}` })
+      .body({ confirmedAt: NINE });
+
+  const answers = await Promise.all([tapFrom(others.relativePhone), tapFrom(family.relativePhone)]);
+
+  expect(answers.map(({ statusCode }) => statusCode)).toEqual([404, 200]);
 });

@@ -44,7 +44,8 @@ export async function logAsNeeded(
     .returning('id')
     .executeTakeFirstOrThrow(idInUse);
 
-  const taken = await markTaken(change, { doseId: id, caller: caregiver, confirmedAt: takenAt });
+  const marks = [{ doseId: id, relativeId: medication.relativeId, confirmedAt }];
+  const [taken] = await markTaken(change, marks, { by: caregiver.id });
   if (!taken) throw notFound();
   return taken;
 }

@@ -128,3 +128,15 @@ test('flying west after 08:00 is taken adds no second 08:00', async () => {
     { scheduledAt: '2027-03-02T13:00:00.000Z', status: 'pending' },
   ]);
 });
+
+test('deleting a medication and adding it again adds no dose today', async () => {
+  const family = await familyWhoTookEightOClock();
+  await family.caregiver.delete(`/medications/${family.medication.id}`);
+
+  await family.addMedication({ name: 'metformin', times: ['10:00'] });
+
+  expect(await linesOn(family, '2027-03-01', '2027-03-02')).toEqual([
+    '2027-03-01 08:00 taken',
+    '2027-03-02 10:00 pending',
+  ]);
+});

@@ -3,7 +3,7 @@ import { askedUntil } from '@companion/core/dose-windows';
 import { earlierOf, laterOf, MINUTE, shifted } from '@companion/core/durations';
 import { MAX_TIMES_A_DAY, MISSED_AFTER_MIN } from '@companion/core/medications';
 
-import type { Database } from '../database/database.ts';
+import { predecessorsOf } from '../medications/lineage.ts';
 import { isOnHold, updateMedication } from '../medications/medication-rows.ts';
 import type { DoseRow, MedicationRow } from '../medications/tables.ts';
 import type { PlanChange } from '../plans/change-plan.ts';
@@ -63,27 +63,23 @@ function deleteFutureDoses({ db, now }: PlanChange, medication: MedicationRow) {
 }
 
 async function keptDoses({ db, now }: PlanChange, medication: MedicationRow): Promise<Slot[]> {
+  const predecessors = await predecessorsOf(db, medication);
+  const ids = [medication, ...predecessors].map(({ id }) => id);
   const latest = await db
     .selectFrom('doses')
     .select(['localDate', 'localTime', 'scheduledAt'])
-    .where('medicationId', '=', medication.id)
+    .where('medicationId', 'in', ids)
+    .where((eb) => eb('scheduledAt', '<=', now).or('status', '=', 'taken'))
     // A phone with a wrong date may have confirmed next week's, which mustn't cancel this week's.
     .where('scheduledAt', '<=', shifted(now, MISSED_AFTER_MIN.most * MINUTE))
     .orderBy('scheduledAt', 'desc')
     .limit(2 * MAX_TIMES_A_DAY)
     .execute();
-  return latest.concat((await doseItContinuesFrom(db, medication)) ?? []).sort(byTime);
-}
 
-async function doseItContinuesFrom(db: Database, { continuesId }: MedicationRow) {
-  if (!continuesId) return undefined;
-  const earlier = await db
-    .selectFrom('medications')
-    .selectAll()
-    .where('id', '=', continuesId)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirst();
-  return earlier && lastSlotOf(earlier);
+  const handsOver = predecessors.find(
+    ({ id, deletedAt }) => id === medication.continuesId && !deletedAt,
+  );
+  return latest.concat((handsOver && lastSlotOf(handsOver)) ?? []).sort(byTime);
 }
 
 /** Now, except that resuming brings back the withdrawn doses whose deadline is still ahead. */

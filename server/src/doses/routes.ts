@@ -6,12 +6,14 @@ import type { App } from '../app.ts';
 import { notFound, Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { answerDose, mark, skip, undo } from './answer-dose.ts';
-import { confirmTap } from './confirm-tap.ts';
+import { createTapConfirmer } from './confirm-tap.ts';
 import { listDoses } from './select-doses.ts';
 
 const MOST_DOSES_LISTED = 50_000;
 
 export function doseRoutes(app: App, services: Services): void {
+  const confirmTap = createTapConfirmer(services);
+
   app.get(
     '/doses',
     {
@@ -49,8 +51,7 @@ export function doseRoutes(app: App, services: Services): void {
     async (request) => {
       const caller = callerOf(request);
       const { params, body } = request;
-      if (caller.kind === 'phone')
-        return confirmTap(services, { ...body, doseId: params.id, caller });
+      if (caller.kind === 'phone') return confirmTap(caller, params.id, body);
       return found(
         await answerDose(services, caller, params.id, (dose) => mark(dose, body.confirmedAt)),
       );

@@ -22,6 +22,10 @@ export async function findDose(
   return rows[0];
 }
 
+export function lockDose(db: Database, id: string) {
+  return db.selectFrom('doses').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+}
+
 interface Span {
   relativeId: string;
   from?: string;

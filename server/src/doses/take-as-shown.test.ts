@@ -97,3 +97,33 @@ test("a phone can't record a dose of another family's medication", async () => {
 
   await expect(relativePhone.confirm(family.dose, TAPPED)).rejects.toThrow('not_found');
 });
+
+test("a tap on a taper's old step replaces the new step's dose of that day", async () => {
+  const family = await familyWithDoseAt(EIGHT);
+  const { id, ...medication } = family.medication;
+  const [tomorrows] = await family.dosesOn('2027-03-02');
+  await family.caregiver.post(`/medications/${id}/continue`, {
+    ...medication,
+    doseText: '500 mg',
+    startDate: '2027-03-02',
+  });
+  await family.clock.advanceTo('2027-03-02T08:30:00Z');
+
+  await family.relativePhone.confirm(tomorrows, '2027-03-02T08:05:00Z');
+
+  expect(await family.dosesOn('2027-03-02', '2027-03-03')).toMatchObject([
+    { localDate: '2027-03-02', doseText: '850 mg', status: 'taken' },
+    { localDate: '2027-03-03', doseText: '500 mg', status: 'pending' },
+  ]);
+});
+
+test('a tap on a medication that was deleted and added again replaces the new dose', async () => {
+  const family = await familyWithDoseAt(EIGHT);
+  await family.caregiver.delete(`/medications/${family.medication.id}`);
+  await family.addMedication({ times: ['08:00'] });
+  await family.clock.advanceTo(TAPPED);
+
+  await family.relativePhone.confirm(family.dose, TAPPED);
+
+  expect(await linesOn(family, '2027-03-01')).toEqual(['2027-03-01 08:00 taken']);
+});

@@ -3,6 +3,7 @@ import type { MedicationInput } from '@companion/core/medications';
 import { replan } from '../doses/replan.ts';
 import type { PlanChange } from '../plans/change-plan.ts';
 import { idInUse, Refusal } from '../refusal.ts';
+import { lastDeletedNamesake } from './lineage.ts';
 import { recordChange } from './record-change.ts';
 import type { MedicationRow } from './tables.ts';
 
@@ -35,7 +36,7 @@ export async function createMedication(
       ...fields,
       relativeId: relative.id,
       timeZone: relative.timeZone,
-      continuesId,
+      continuesId: continuesId ?? lastDeletedNamesake(db, relative.id, input.name),
       stockCount,
       stockCountedAt: now,
       planVersion: relative.planVersion,

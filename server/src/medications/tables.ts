@@ -15,7 +15,7 @@ interface MedicationTable extends Prescription {
   generateFrom: string | null;
   /** While paused or on hold: the instant from which its doses were withdrawn. */
   withdrawnFrom: string | null;
-  /** The medication that this one takes over from, as the next step of a taper. */
+  /** The medication that this one takes over from: a taper's last step, or a deleted namesake. */
   continuesId: string | null;
   unitsPerDose: number;
   /** As it was counted. What is left is this, less the doses taken since. */
