@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   banner: { gap: space.md, padding: space.lg, borderRadius: radius.card },
   words: { gap: space.xs },
   lead: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  leadText: { flex: 1 },
+  leadText: { flex: 1, minWidth: 0 },
 });

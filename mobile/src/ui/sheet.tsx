@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   },
   content: { gap: space.md, padding: space.lg },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
-  title: { flex: 1, alignSelf: 'center' },
+  title: { flex: 1, minWidth: 0, alignSelf: 'center' },
 });

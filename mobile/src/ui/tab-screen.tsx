@@ -6,6 +6,9 @@ import { Page, type PageProps } from './page';
 import { Text } from './text';
 import { useTheme } from './theme';
 
+// Any larger, and "Medicamentos" breaks in two on a phone 320 dp wide.
+const MAX_TITLE_SCALE = 1.35;
+
 type Props<Item> = PageProps<Item> & { title: string; subtitle?: string; trailing?: ReactNode };
 
 export function TabScreen<Item>({ title, subtitle, trailing, ...page }: Props<Item>) {
@@ -15,7 +18,7 @@ export function TabScreen<Item>({ title, subtitle, trailing, ...page }: Props<It
   const heading = (
     <View>
       <Wrap style={styles.titleLine}>
-        <Text variant="largeTitle" style={styles.fit}>
+        <Text variant="largeTitle" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.fit}>
           {title}
         </Text>
         {!!trailing && <Wrap style={styles.fit}>{trailing}</Wrap>}

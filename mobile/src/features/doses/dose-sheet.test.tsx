@@ -80,7 +80,7 @@ test("tomorrow's dose is skipped with a reason", async () => {
 test("tomorrow's dose can't be marked as taken", async () => {
   const phone = await openDose(await familyWithDueDose(), { path: '/today?date=2027-03-02' });
 
-  await phone.findByText('Tomorrow, 09:00 · 850 mg');
+  await phone.findByText('Tomorrow, 09:00');
 
   expect(phone.queryByRole('button', { name: 'Mark as taken' })).toBeNull();
 });

@@ -33,7 +33,10 @@ export function DoseSheet({ dose, now, onClose }: Props) {
   return (
     <Sheet visible title={dose.name} onClose={onClose}>
       <Card>
-        <Text>{`${due} · ${dose.doseText}`}</Text>
+        <Column gap="xxs">
+          <Text variant="strong">{dose.doseText}</Text>
+          <Text>{due}</Text>
+        </Column>
         <DosePill dose={dose} now={now} />
         {!!answeredBy && <Text tone="quiet">{answeredBy}</Text>}
       </Card>
