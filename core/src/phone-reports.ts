@@ -19,8 +19,8 @@ export type PhoneReport = z.output<typeof phoneReportSchema>;
 export const phoneConcern = z.enum([
   'not_linked',
   'silent',
-  'reminders_off',
   'old_plan',
+  'reminders_off',
   'clock_off',
   'reminders_late',
   'zone_off',

@@ -1,4 +1,4 @@
-import { utcOffsetOf } from '@companion/core/calendar';
+import { localDateOf, utcOffsetOf } from '@companion/core/calendar';
 import type { Notice } from '@companion/core/notices';
 
 import type { NoticeFacts } from './notice-facts.ts';
@@ -32,7 +32,8 @@ export function isNews(facts: NoticeFacts): boolean {
 function wordsOf(facts: Facts, now: string): [title: string, ...sentences: string[]] {
   const { name, createdAt, phoneHeardAt } = facts;
   const say = texts[facts.language];
-  const when = (instant: string | null) => whenOf(instant ?? createdAt, facts, now);
+  const today = localDateOf(now, facts.timeZone);
+  const when = (instant: string | null) => whenOf(instant ?? createdAt, facts, today);
   const due = when(facts.scheduledAt);
   const phone = () => (phoneHeardAt ? say.lastHeard(name, when(phoneHeardAt)) : say.noPhone(name));
 

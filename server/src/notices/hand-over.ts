@@ -9,10 +9,7 @@ import { forgetPushTokens } from './push-tokens.ts';
 const RETRY_WAITS = [MINUTE, 5 * MINUTE, 20 * MINUTE];
 export const MOST_TRIES = 1 + RETRY_WAITS.length;
 
-/**
- * When to try again, by the column that counts earlier tries, and null after the last. It is stored
- * before sending, so a process that dies leaves its pushes due again.
- */
+/** When to try again, by the column that counts the earlier tries. Null after the last. */
 export function nextTryAt(triesColumn: string, now: string) {
   const times = RETRY_WAITS.map((wait) => shifted(now, wait));
   return sql`(${times}::timestamptz[])[${sql.ref(triesColumn)} + 1]`;
@@ -27,8 +24,13 @@ export async function handOver(services: Services, pushes: Push[]): Promise<Set<
     log.error({ err: error }, 'Pushes could not be sent');
     return { failed: pushes, tickets: [], deadTokens: [] };
   });
-  await forgetPushTokens(db, result.deadTokens);
-  await keepTickets(db, result.tickets, clock.now());
+  try {
+    await forgetPushTokens(db, result.deadTokens);
+    await keepTickets(db, result.tickets, clock.now());
+  } catch (error) {
+    // Failing here would send the batch again, and a dead token shows itself on its next push too.
+    log.warn({ err: error }, "The push service's answer could not be kept");
+  }
   return new Set(result.failed);
 }
 

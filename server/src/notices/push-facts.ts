@@ -1,7 +1,6 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/database.ts';
-import { isAmong } from '../database/is-among.ts';
 import { dosesOfThatTime, selectNoticeFacts } from './notice-facts.ts';
 
 const target = sql<string>`coalesce(notices.caregiver_id::text, 'device-' || notices.device_id)`;
@@ -29,10 +28,10 @@ const followsMissed = sql<boolean>`(doses.status = 'taken' and exists (
   where missed.type = 'dose_missed' and missed.caregiver_id = notices.caregiver_id
 )) is true`;
 
-export function readPushFacts(db: Database, noticeIds: number[]) {
+export function readPushFacts(db: Database, picked: RawBuilder<boolean>) {
   return selectNoticeFacts(db)
     .select([target.as('target'), tokens.as('tokens'), followsMissed.as('followsMissed')])
-    .where(isAmong('notices.id', noticeIds))
+    .where(picked)
     .orderBy('doses.scheduledAt')
     .orderBy('notices.id')
     .execute();

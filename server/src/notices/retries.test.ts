@@ -46,14 +46,13 @@ test('a failed push is logged, and the app still gets the notice', async () => {
   expect(server.logs.join()).toContain('Pushes could not be sent');
 });
 
-test('a push whose job died after claiming it goes out a minute later', async () => {
+test('a push whose job died while sending is sent by another process', async () => {
   const { server, clock, send } = await familyNearDeadline();
-  send.mockImplementationOnce(() => {
+  send.mockImplementation(() => {
     throw new Error('killed');
   });
-  await clock.advanceTo('2027-03-01T10:01:00Z');
+  await expect(clock.advanceTo('2027-03-01T10:01:00Z')).rejects.toThrow('killed');
   const other = await newServer({ beside: server });
-  clock.set('2027-03-01T10:02:00Z');
 
   await other.runJob('sendPushes');
 

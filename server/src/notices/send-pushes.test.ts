@@ -13,14 +13,6 @@ async function pushesTo({ id }, server) {
   return server.pushSender.sent.filter(({ target }) => target === id);
 }
 
-function muteTaken({ id }, { db }) {
-  return db
-    .updateTable('circleMembers')
-    .set({ mutesTaken: true })
-    .where('caregiverId', '=', id)
-    .execute();
-}
-
 async function familyWithTwoDoses() {
   const family = await familyWithDoseAt(NINE);
   await family.addMedication({ name: 'Enalapril' });
@@ -110,7 +102,7 @@ test('muting "Taken" silences it for that caregiver alone', async () => {
   const family = await familyWithDoseAt(NINE);
   const { server, caregiver } = family;
   const sibling = await family.addSibling();
-  await muteTaken(sibling, server);
+  await sibling.put(`/relatives/${family.relative.id}/alerts`, { mutesTaken: true });
   family.clock.set(IN_TIME);
 
   await family.relativePhone.confirm(family.dose, IN_TIME);
@@ -121,7 +113,7 @@ test('muting "Taken" silences it for that caregiver alone', async () => {
 
 test('a caregiver who muted "Taken" still gets "Missed" and what replaces it', async () => {
   const { server, clock, caregiver, relativePhone, dose } = await familyWithDoseAt(NINE);
-  await muteTaken(caregiver, server);
+  await caregiver.put(`/relatives/${dose.relativeId}/alerts`, { mutesTaken: true });
 
   await clock.advanceTo(TOO_LATE);
   await relativePhone.confirm(dose, TOO_LATE);

@@ -3,8 +3,8 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import { isAmong } from '../database/is-among.ts';
 import type { Services } from '../services.ts';
-import { claimNotices, dueMissedNotices, dueOtherNotices } from './claim-notices.ts';
-import { handOver } from './hand-over.ts';
+import { dueMissedNotices, dueOtherNotices, isInNextBatch } from './due-notices.ts';
+import { handOver, nextTryAt } from './hand-over.ts';
 import { planPushes } from './plan-pushes.ts';
 import { readPushFacts } from './push-facts.ts';
 import { wakePhones } from './wake-phones.ts';
@@ -39,8 +39,9 @@ async function mostUrgentBatch(services: Services): Promise<Batch | undefined> {
 }
 
 /**
- * The push service's limit is for all our processes together, so they take turns. The transaction
- * holds only the turn: no row stays locked while we send, and a process that hangs is timed out.
+ * The push service's limit is for all our processes together, so they take turns, and a turn is the
+ * claim on its batch. The transaction holds nothing else: no row stays locked while we send, and a
+ * process that dies or hangs loses the turn with its batch still due.
  */
 function runAlone(db: Database, batch: Batch): Promise<boolean> {
   return db.transaction().execute(async (turn) => {
@@ -54,12 +55,20 @@ function runAlone(db: Database, batch: Batch): Promise<boolean> {
 
 async function pushNotices(services: Services, due: RawBuilder<boolean>): Promise<void> {
   const { db, clock } = services;
-  const claimed = await claimNotices(db, due, clock.now());
-  const planned = planPushes(await readPushFacts(db, claimed), clock.now());
+  const notices = await readPushFacts(db, isInNextBatch(due, clock.now()));
+  const planned = planPushes(notices, clock.now());
   const pushes = planned.map(({ push }) => push);
   const failed = await handOver(services, pushes);
 
-  const toRetry = new Set(planned.flatMap((one) => (failed.has(one.push) ? one.noticeIds : [])));
-  const done = claimed.filter((id) => !toRetry.has(id));
-  await db.updateTable('notices').set({ pushDueAt: null }).where(isAmong('id', done)).execute();
+  const tried = notices.map(({ id }) => id);
+  const toRetry = planned.flatMap(({ push, noticeIds }) => (failed.has(push) ? noticeIds : []));
+  const retryAt = nextTryAt('pushAttempts', clock.now());
+  await db
+    .updateTable('notices')
+    .set({
+      pushDueAt: sql`case when ${isAmong('id', toRetry)} then ${retryAt} end`,
+      pushAttempts: sql`push_attempts + 1`,
+    })
+    .where(isAmong('id', tried))
+    .execute();
 }

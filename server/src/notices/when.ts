@@ -1,4 +1,5 @@
-import { localDateOf, localTimeOf } from '@companion/core/calendar';
+import { utcOffsetOf } from '@companion/core/calendar';
+import { shifted } from '@companion/core/durations';
 
 import type { NoticeFacts } from './notice-facts.ts';
 import type { When } from './texts.ts';
@@ -12,13 +13,11 @@ const days = formats({ day: 'numeric', month: 'long' });
 const twelveHourTimes = formats({ hour: 'numeric', minute: '2-digit', hourCycle: 'h12' });
 
 /** An instant by the relative's clocks, written as the recipient's phone would write it. */
-export function whenOf(instant: string, facts: NoticeFacts, now: string): When {
+export function whenOf(instant: string, facts: NoticeFacts, today: string): When {
   const { timeZone, language, twelveHourClock } = facts;
-  const date = localDateOf(instant, timeZone);
-  const time = localTimeOf(instant, timeZone);
-  const wallClock = new Date(`${date}T${time}Z`);
+  const wall = shifted(instant, utcOffsetOf(instant, timeZone));
   return {
-    time: twelveHourClock ? twelveHourTimes[language].format(wallClock) : time,
-    day: date === localDateOf(now, timeZone) ? null : days[language].format(wallClock),
+    time: twelveHourClock ? twelveHourTimes[language].format(new Date(wall)) : wall.slice(11, 16),
+    day: wall.startsWith(today) ? null : days[language].format(new Date(wall)),
   };
 }

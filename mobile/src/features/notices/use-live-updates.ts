@@ -1,5 +1,5 @@
 import type { LiveMessage } from '@companion/core/live';
-import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { accountKey, anyRelativeKey, relativeKey, relativesKey } from '@/api/query-keys';
 import { useSession } from '@/api/session';
@@ -15,8 +15,18 @@ export function useLiveUpdates(): void {
   const token = useHasConsent() && session.kind === 'caregiver' ? session.token : undefined;
 
   useLiveConnection(token, (message) => {
-    for (const queryKey of outdatedBy(message)) void queryClient.invalidateQueries({ queryKey });
+    for (const queryKey of outdatedBy(message)) void refresh(queryClient, queryKey);
   });
+}
+
+async function refresh(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // A first fetch that is under way isn't restarted, and its answer may be from before the change.
+  const loading = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({ predicate: (query) => loading.includes(query) });
 }
 
 function outdatedBy(message: LiveMessage): QueryKey[] {
