@@ -1,4 +1,4 @@
-import { moveClocks, newFamily, openCaregiverPhone } from '../../../test/kit';
+import { newFamily, openCaregiverPhone } from '../../../test/kit';
 import {
   editMetformin,
   medicationsOf,
@@ -114,16 +114,20 @@ describe.each([english, spanish])('in $language', (words) => {
     expect(await phone.findByText(words.sixDaysLeft)).toBeOnTheScreen();
   });
 
-  test('the days that are left follow a taken dose', async () => {
+  test('a count of 10 is 9.5 after a dose of half a unit', async () => {
     const family = await newFamily();
-    await family.addMedication({ stockCount: 7 });
-    await moveClocks(family.server, '2027-03-01T09:05:00Z');
+    await family.addMedication({
+      name: 'Paracetamol',
+      asNeeded: true,
+      stockCount: 10,
+      unitsPerDose: 0.5,
+    });
+    family.clock.set('2027-03-01T09:00:00Z');
     const phone = await openMedications(family, language);
-    await phone.findByText(words.sevenDaysLeft);
 
-    const [dose] = await family.dosesOn('2027-03-01');
-    await family.relativePhone.confirm(dose, '2027-03-01T09:05:00Z');
+    await phone.press(words.logDose);
+    await phone.press(words.saveAsTaken);
 
-    expect(await phone.findByText(words.sixDaysLeft)).toBeOnTheScreen();
+    expect(await phone.findByText(words.nineAndAHalfLeft)).toBeOnTheScreen();
   });
 });

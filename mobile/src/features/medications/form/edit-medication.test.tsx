@@ -32,6 +32,15 @@ test('a paused medication is listed as paused', async () => {
   expect(await phone.findByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
 });
 
+test('pausing also saves what was typed', async () => {
+  const { phone } = await editing();
+  await phone.type('Dose', '500 mg');
+
+  await phone.press('Save and pause');
+
+  expect(await phone.findByText('500 mg · Every day at 09:00')).toBeOnTheScreen();
+});
+
 test('resuming says when the next dose is', async () => {
   const { phone } = await editing({ paused: true });
 

@@ -41,7 +41,10 @@ export function useEditForm(medication: Medication) {
     const isRecounted = form.getValues('stockCount') !== openedValues.stockCount;
     const stockCount = isRecounted ? input.stockCount : undefined;
     try {
-      return await edit.mutateAsync({ ...input, stockCount, version: opened.version });
+      const saved = await edit.mutateAsync({ ...input, stockCount, version: opened.version });
+      // Whichever button saved it, leaving must not ask about discarding.
+      form.reset(form.getValues());
+      return saved;
     } catch (error) {
       if (hasCode(error, 'changed_meanwhile')) await bringInTheirChanges();
       throw error;

@@ -25,7 +25,7 @@ export const english = {
   unitsLeft: 'Units left',
   unitsADose: 'Units a dose',
   half: '.5',
-  sevenDaysLeft: 'About 7 days left',
+  nineAndAHalfLeft: '9.5 left',
   sixDaysLeft: 'About 6 days left',
 };
 
@@ -56,6 +56,6 @@ export const spanish = {
   unitsLeft: 'Unidades restantes',
   unitsADose: 'Unidades por toma',
   half: '0,5',
-  sevenDaysLeft: 'Queda para unos 7 días',
+  nineAndAHalfLeft: 'Unidades: 9,5',
   sixDaysLeft: 'Queda para unos 6 días',
 };
