@@ -27,7 +27,9 @@ export type SummaryMedication = z.output<typeof summaryMedicationSchema>;
 
 const medicationChangeSchema = z.object({
   date: sentDate,
-  kind: z.enum(['started', 'changed', 'paused', 'resumed', 'stopped']),
+  kind: z
+    .enum(['recorded', 'started', 'changed', 'paused', 'resumed', 'stopped'])
+    .describe('"recorded" is a start that may only be the day on which the app was set up.'),
   before: prescriptionSchema.nullable().describe('Only where the kind is "changed".'),
   after: prescriptionSchema,
 });

@@ -20,25 +20,37 @@ test('a long-standing medication that was typed in today has not just started', 
   expect(await changesOf(family)).toEqual([]);
 });
 
-test('a start keeps the dose that it had then, and the latest change comes first', async () => {
+test('a start left as today is called a start only after the first week', async () => {
   const family = await newFamily();
   await family.addMedication({ startDate: '2027-03-01' });
+  await family.clock.advanceTo('2027-03-08T06:00:00Z');
+  await family.addMedication({ name: 'Enalapril', doseText: '10 mg', startDate: '2027-03-08' });
+
+  expect(await changesOf(family)).toEqual([
+    '2027-03-08 started 10 mg',
+    '2027-03-01 recorded 850 mg',
+  ]);
+});
+
+test('a start keeps the dose that it had then, and the latest change comes first', async () => {
+  const family = await newFamily();
+  await family.addMedication({ startDate: '2027-03-02' });
   await family.clock.advanceTo('2027-03-05T12:00:00Z');
   await editMedication(family, { doseText: '1000 mg' });
 
   expect(await changesOf(family)).toEqual([
     '2027-03-05 changed 850 mg > 1000 mg',
-    '2027-03-01 started 850 mg',
+    '2027-03-02 started 850 mg',
   ]);
 });
 
 test('a change after the last date is left out', async () => {
   const family = await newFamily();
-  await family.addMedication({ startDate: '2027-03-01' });
+  await family.addMedication({ startDate: '2027-03-02' });
   await family.clock.advanceTo('2027-03-05T12:00:00Z');
   await editMedication(family, { doseText: '1000 mg' });
 
-  expect(await changesOf(family, 'to=2027-03-04')).toEqual(['2027-03-01 started 850 mg']);
+  expect(await changesOf(family, 'to=2027-03-04')).toEqual(['2027-03-02 started 850 mg']);
 });
 
 test('an edit before the first day is no change', async () => {

@@ -9,6 +9,8 @@ import type { Tables } from '../database/database.ts';
 import type { MedicationRow } from '../medications/tables.ts';
 import type { Scope } from './scope.ts';
 
+const SET_UP_DAYS = 7;
+
 type Medication = MedicationRow & { hadDoses: boolean };
 type Edit = Selectable<Tables['medicationChanges']>;
 
@@ -19,14 +21,15 @@ type Edit = Selectable<Tables['medicationChanges']>;
 export function listChanges(all: Medication[], edits: Edit[], scope: Scope): MedicationChange[] {
   const begun = all.filter((medication) => hasBegun(medication, scope));
 
-  const changes = begun.flatMap((medication) => {
+  const changes = begun.flatMap((medication): MedicationChange[] => {
     const whileTaken = edits
       .filter(({ medicationId }) => medicationId === medication.id)
       .flatMap((edit) => changeOf(edit, scope));
+    const start = startOf(medication, whileTaken, scope);
     const previous = begun.find((other) => continues(other, medication));
     const isContinued = begun.some((other) => continues(medication, other));
     return [
-      startOf(medication, whileTaken, previous),
+      previous ? { ...start, kind: 'changed', before: previous } : start,
       ...whileTaken,
       ...(isContinued ? [] : stopOf(medication, scope)),
     ];
@@ -55,12 +58,15 @@ function continues(earlier: Medication, later: Medication): boolean {
 function startOf(
   medication: Medication,
   laterChanges: MedicationChange[],
-  previous?: Medication,
+  { addedOn, timeZone }: Scope,
 ): MedicationChange {
   const atFirst = laterChanges.find(({ before }) => before)?.before ?? medication;
   // Moving the start back corrects it. Moving it forward only shifts the days of the doses.
   const date = atFirst.startDate < medication.startDate ? atFirst.startDate : medication.startDate;
-  return { date, kind: previous ? 'changed' : 'started', before: previous ?? null, after: atFirst };
+  // Families begin by typing in what has been taken for years, and leave the start as "today".
+  const isFromSetUp =
+    date === localDateOf(medication.createdAt, timeZone) && date < addDays(addedOn, SET_UP_DAYS);
+  return { date, kind: isFromSetUp ? 'recorded' : 'started', before: null, after: atFirst };
 }
 
 function changeOf({ kind, before, after, changedAt }: Edit, scope: Scope): MedicationChange[] {

@@ -7,7 +7,7 @@ export type Scope = ReturnType<typeof scopeOf>;
 
 /** Whom and what time a summary covers: as the relative's dates, and as instants. */
 export function scopeOf(
-  { id: relativeId, timeZone }: RelativeRow,
+  { id: relativeId, timeZone, createdAt }: RelativeRow,
   asked: { from?: string; to?: string },
   now: string,
 ) {
@@ -16,5 +16,6 @@ export function scopeOf(
   const from = asked.from ?? daysEndingOn(to, USUAL_SUMMARY_DAYS).from;
   const startsAt = instantOf(from, '00:00', timeZone);
   const endsAt = instantOf(addDays(to, 1), '00:00', timeZone);
-  return { relativeId, timeZone, now, today, from, to, startsAt, endsAt };
+  const addedOn = localDateOf(createdAt, timeZone);
+  return { relativeId, timeZone, addedOn, now, today, from, to, startsAt, endsAt };
 }

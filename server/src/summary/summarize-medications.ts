@@ -10,6 +10,7 @@ import { doseCounts } from './select-doses.ts';
 
 export async function summarizeMedications(db: Database, scope: Scope) {
   const [rows, edits] = await Promise.all([selectMedications(db, scope), selectEdits(db, scope)]);
+  rows.sort((a, b) => a.name.localeCompare(b.name) || a.startDate.localeCompare(b.startDate));
   const medications = rows.map((row) => ({
     ...row,
     state: stateOf(row, scope.today),
@@ -20,9 +21,7 @@ export async function summarizeMedications(db: Database, scope: Scope) {
 
   return {
     doses: { taken: total('taken'), missed: total('missed'), skipped: total('skipped') },
-    medications: medications
-      .filter(({ state, hadDoses }) => state !== 'stopped' || hadDoses)
-      .sort((a, b) => a.name.localeCompare(b.name) || a.startDate.localeCompare(b.startDate)),
+    medications: medications.filter(({ state, hadDoses }) => state !== 'stopped' || hadDoses),
     changes: listChanges(medications, edits, scope),
   };
 }

@@ -6,7 +6,7 @@ import {
 import { addDays, instantOf, localDateOf, localTimeOf } from '@companion/core/calendar';
 import { date, wallTime } from '@companion/core/fields';
 import { useLingui } from '@lingui/react/macro';
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useState } from 'react';
 import type { z } from 'zod';
 
@@ -50,6 +50,7 @@ function firstValues(appointment: Appointment | undefined, timeZone: string, now
 export function AppointmentForm({ appointment }: { appointment?: Appointment }) {
   const { t, i18n } = useLingui();
   const router = useRouter();
+  const navigation = useNavigation();
   const toast = useToast();
   const { clock, newId } = useServices();
   const { id: relativeId, timeZone } = useRelative();
@@ -63,6 +64,8 @@ export function AppointmentForm({ appointment }: { appointment?: Appointment }) 
     const startAt = instantOf(date, time, timeZone);
     await saveAppointment({ ...fields, id, relativeId, startAt }, { isNew: !appointment });
     toast(t`Appointment saved`);
+    const leftWhileSaving = !navigation.isFocused();
+    if (leftWhileSaving) return;
     if (appointment) router.back();
     else router.replace(`/appointment/${id}`);
   }

@@ -1,12 +1,17 @@
 import type { Appointment } from '@companion/core/appointments';
 import { daysBetween, localDateOf, weekdayOf } from '@companion/core/calendar';
 import { useRouter } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { useRelative } from '@/features/relatives/current-relative';
 import { DateBadge } from '@/ui/date-badge';
 import type { Format } from '@/ui/format';
 import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
 import { useFormat } from '@/ui/use-format';
+
+/** With larger text, the badge would leave too little room for a title's words. */
+const LARGEST_TEXT_WITH_BADGE = 1.5;
 
 export function AppointmentRow({ appointment, now }: { appointment: Appointment; now: Date }) {
   const router = useRouter();
@@ -14,15 +19,24 @@ export function AppointmentRow({ appointment, now }: { appointment: Appointment;
   const format = useFormat(timeZone);
   const { id, title, place, startAt } = appointment;
   const date = localDateOf(startAt, timeZone);
-  const when = `${dayBesideBadge(date, localDateOf(now, timeZone), format)}, ${format.time(startAt)}`;
+  const today = localDateOf(now, timeZone);
+  const hasBadge = useWindowDimensions().fontScale <= LARGEST_TEXT_WITH_BADGE;
+  const day = hasBadge ? dayBesideBadge(date, today, format) : format.day(date, today);
 
   return (
     <Row
-      leading={<DateBadge date={date} />}
+      leading={hasBadge && <DateBadge date={date} />}
       title={title}
-      detail={place ? `${when} · ${place}` : when}
+      detail={`${day}, ${format.time(startAt)}`}
+      chevron={false}
       onPress={() => router.push(`/appointment/${id}`)}
-    />
+    >
+      {!!place && (
+        <Text variant="detail" tone="quiet">
+          {place}
+        </Text>
+      )}
+    </Row>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Appointment } from '@companion/core/appointments';
+import { localDateOf, weekdayOf } from '@companion/core/calendar';
 import { useLingui } from '@lingui/react/macro';
 import { useRouter } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
@@ -17,7 +18,6 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { useFormat } from '@/ui/use-format';
-import { useNow } from '@/ui/use-now';
 
 import { AddToCalendar } from './add-to-calendar';
 import { DeleteAppointment } from './delete-appointment';
@@ -58,11 +58,12 @@ function Details({ title, place, startAt, durationMin }: Appointment) {
   const { timeZone } = useRelative();
   const format = useFormat(timeZone);
   const zoneHint = useZoneHint();
+  const date = localDateOf(startAt, timeZone);
 
   return (
     <Card>
       <Text variant="title">{title}</Text>
-      <Fact icon={CalendarDays} text={format.day(startAt, useNow())} />
+      <Fact icon={CalendarDays} text={`${format.weekday(weekdayOf(date))}, ${format.date(date)}`} />
       <Fact icon={Clock} text={`${format.time(startAt)} · ${durationInWords(durationMin, i18n)}`} />
       {!!place && <Fact icon={MapPin} text={place} />}
       {!!zoneHint && (

@@ -41,7 +41,7 @@ function HealthCard() {
         <EmptyState
           icon={IdCard}
           title={t`Keep the card at hand`}
-          text={t`Take a photo of ${name}'s health insurance card, to show or read out when it is asked for.`}
+          text={t`Take a photo of ${name}'s health insurance card, to show or read out at a visit.`}
         >
           <Button icon={Camera} label={t`Take a photo`} onPress={camera.open} />
         </EmptyState>

@@ -29,14 +29,11 @@ export function MedicationSection({ items, ...section }: Props<MedicationLine>) 
   return <RowsSection {...section} items={rows} />;
 }
 
-function MedicationRow({ name, doseText, schedule, standing, percent, counts }: MedicationLine) {
+function MedicationRow(line: MedicationLine) {
+  const { name, doseText, schedule, standing, hadDueDoses, percent, counts } = line;
   return (
-    <Row
-      title={name}
-      detail={joined(doseText, schedule)}
-      trailing={<Text variant="figure">{percent}</Text>}
-    >
-      {!!counts && <Text variant="detail">{counts}</Text>}
+    <Row title={name} detail={joined(doseText, schedule)}>
+      {!!counts && <Text variant="label">{joined(hadDueDoses && percent, counts)}</Text>}
       {!!standing && <Pill label={standing} />}
     </Row>
   );

@@ -1,3 +1,4 @@
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +11,7 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
 import { Nothing } from './list-sections';
-import { STATISTIC_NAMES, STATISTICS, type ReadingsPart } from './words/readings';
+import { STATISTIC_NAMES, type ReadingsPart } from './words/readings';
 import { WHEN_EMPTY } from './words/wording';
 
 export function ReadingsSection({ title, unit, chart, rows }: ReadingsPart) {
@@ -38,11 +39,15 @@ export function ReadingsSection({ title, unit, chart, rows }: ReadingsPart) {
 }
 
 function Figures(row: ReadingsPart['rows'][number]) {
-  const { i18n } = useLingui();
+  const { t, i18n } = useLingui();
+  const { count } = row;
   return (
-    <Row title={row.name}>
+    <Row
+      title={row.name}
+      detail={t({ message: plural(count, { one: '# reading', other: '# readings' }) })}
+    >
       <Wrap>
-        {STATISTICS.map((statistic) => (
+        {(['min', 'average', 'max'] as const).map((statistic) => (
           <View key={statistic} accessible style={styles.figure}>
             <Text variant="caption" tone="quiet">
               {i18n._(STATISTIC_NAMES[statistic])}
@@ -56,5 +61,5 @@ function Figures(row: ReadingsPart['rows'][number]) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: '21%' },
+  figure: { flexGrow: 1, minWidth: '30%' },
 });

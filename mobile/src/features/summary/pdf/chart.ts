@@ -43,7 +43,7 @@ function lineMarkup({ measure, points }: Line, chart: Chart): Markup {
   }));
   const size = points.length > MOST_FULL_SIZE_MARKS ? 0.9 : 1.6;
   const path = places.map(({ x, y }) => `${x},${y}`).join(' ');
-  return html`<polyline points="${path}" fill="none" stroke="#555" stroke-width="${size / 3}" />
+  return html`<polyline points="${path}" fill="none" stroke="#888" stroke-width="${size / 3}" />
     ${places.map((place) => mark(measure, place, size))}`;
 }
 

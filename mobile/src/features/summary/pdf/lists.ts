@@ -35,7 +35,7 @@ export function listsMarkup(summary: Summary, wording: Wording) {
   }
 
   return {
-    leading: html`<div class="pair uneven">${firstOf('changes')} ${firstOf('appointments')}</div>`,
+    leading: html`<div class="pair">${firstOf('changes')} ${firstOf('appointments')}</div>`,
     trailing: [
       restOf('changes'),
       restOf('appointments'),

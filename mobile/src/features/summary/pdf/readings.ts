@@ -1,10 +1,12 @@
 import type { Summary } from '@companion/core/summary';
 import { msg } from '@lingui/core/macro';
 
-import { readingsParts, STATISTIC_NAMES, STATISTICS, type ReadingsPart } from '../words/readings';
+import { readingsParts, STATISTIC_NAMES, type ReadingsPart } from '../words/readings';
 import { WHEN_EMPTY, type Wording } from '../words/wording';
 import { chartMarkup } from './chart';
 import { html, type Markup } from './html';
+
+const STATISTICS = ['min', 'average', 'max', 'count'] as const;
 
 export function readingsMarkup(summary: Summary, wording: Wording): Markup {
   const sections = readingsParts(summary, wording).map((part) => section(part, wording));

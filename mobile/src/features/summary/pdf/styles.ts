@@ -17,8 +17,8 @@ export const STYLES = html`<style>
       Helvetica,
       Arial,
       sans-serif;
-    --gap: 14pt;
-    --row: 3pt;
+    --gap: 12pt;
+    --row: 2pt;
     color: #000;
     overflow-wrap: anywhere;
     -webkit-text-size-adjust: none;
@@ -50,9 +50,10 @@ export const STYLES = html`<style>
     margin-top: var(--gap);
   }
   body.dense {
-    --gap: 7pt;
+    --gap: 6pt;
     --row: 1pt;
     font-size: 8.5pt;
+    line-height: 1.14;
   }
 
   header {
@@ -95,9 +96,6 @@ export const STYLES = html`<style>
     flex: 1;
     min-width: 0;
   }
-  .pair.uneven section:first-child {
-    flex: 1.4;
-  }
 
   table {
     width: 100%;
@@ -138,11 +136,13 @@ export const STYLES = html`<style>
 
   li {
     list-style: none;
+    break-inside: avoid;
     padding: 1pt 0 1pt 8pt;
     text-indent: -8pt;
   }
   svg {
     display: block;
+    margin-bottom: 3pt;
     width: 100%;
   }
   svg text {

@@ -83,7 +83,7 @@ test('a medicine named <b>&"x stays text, and so does a name that would end a st
   const [page] = await pagesOf(family);
 
   expect(page).toContain('<b>&"x 850 mg Every day at 09:00');
-  expect(page).toContain('<b>&"x · Started Mar 1, 2027');
+  expect(page).toContain('<b>&"x · First recorded Mar 1, 2027');
   expect(page).toContain("'}</style><i> Doctor summary");
 });
 

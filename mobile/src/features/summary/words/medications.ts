@@ -25,6 +25,7 @@ function medicationLine(medication: SummaryMedication, wording: Wording) {
     doseText,
     schedule: scheduleInWords(medication, wording.i18n, wording.format),
     standing: standingInWords(medication, wording),
+    hadDueDoses: medication.taken + medication.missed > 0,
     percent: percentInWords(medication, wording),
     counts: countsInWords(medication, wording),
   };
@@ -60,6 +61,7 @@ export function changeEntry(change: MedicationChange, wording: Wording): Entry {
   const { before, after, kind } = change;
   const date = wording.format.date(change.date);
   const happened = {
+    recorded: msg({ message: `First recorded ${date}`, context: 'summary' }),
     started: msg({ message: `Started ${date}`, context: 'summary' }),
     changed: msg({ message: `Changed ${date}`, context: 'summary' }),
     paused: msg({ message: `Paused ${date}`, context: 'summary' }),

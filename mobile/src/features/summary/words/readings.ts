@@ -13,8 +13,6 @@ import {
 
 import type { Wording } from './wording';
 
-export const STATISTICS = ['min', 'average', 'max', 'count'] as const;
-
 export const STATISTIC_NAMES = {
   count: msg({ message: 'Count', context: 'summary' }),
   min: msg({ message: 'Min', context: 'summary' }),
@@ -50,7 +48,7 @@ function rowInWords(row: StatisticsRow, { glucoseUnit }: Summary, { i18n, format
     isGlucose ? glucoseText(value, glucoseUnit, format) : format.number(Math.round(value));
   return {
     name: i18n._(isGlucose ? GLUCOSE_GROUPS[row.context] : MEASURE_NAMES[row.measure]),
-    count: format.number(row.count),
+    count: row.count,
     min: shown(row.min),
     average: shown(row.average),
     max: shown(row.max),
