@@ -1,6 +1,7 @@
 import { SECOND } from '@companion/core/durations';
 import { createBrowserDatabase } from '@companion/mobile/dev/browser-database';
 import { createBrowserSecureStore } from '@companion/mobile/dev/browser-secure-store';
+import { browserSharing } from '@companion/mobile/dev/browser-sharing';
 import { createStandIns } from '@companion/mobile/dev/stand-ins';
 
 import { openStorage } from '@/storage/open-storage';
@@ -17,7 +18,11 @@ export async function createBrowserServices({ name, language, apiUrl }: PhoneSet
     fetch,
     WebSocket,
   });
-  const services = { ...standIns, secureStore: createBrowserSecureStore(name) };
+  const services = {
+    ...standIns,
+    secureStore: createBrowserSecureStore(name),
+    sharing: browserSharing,
+  };
 
   setInterval(services.clock.tick, 5 * SECOND);
   addEventListener('offline', services.network.goOffline);
