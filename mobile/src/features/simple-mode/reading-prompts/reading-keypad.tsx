@@ -47,7 +47,9 @@ function Display({ typed, refused }: { typed: string; refused?: string }) {
           {problem}
         </SimpleText>
       ) : (
-        <SimpleText variant="huge">{typed || '_'}</SimpleText>
+        <SimpleText variant="huge" maxFontSizeMultiplier={1}>
+          {typed || '_'}
+        </SimpleText>
       )}
     </View>
   );

@@ -25,7 +25,7 @@ export function DoneView({ scene, what, isAnotherDue }: Props) {
   return (
     <SimplePage header={scene.header} ground="successSoft">
       <Wrap center gap="md">
-        <SimpleText role="heading" variant="huge" tone="success">
+        <SimpleText role="heading" variant="huge" maxFontSizeMultiplier={1} tone="success">
           {done}
         </SimpleText>
         <Icon icon={Check} tone="success" size={56} />

@@ -2,19 +2,30 @@ import type { PlannedDose } from '@companion/core/doses';
 
 import { SimpleText, type SimpleVariant } from './simple-text';
 
+interface Sizes {
+  name: SimpleVariant;
+  doseText: SimpleVariant;
+  mostGrowth?: number;
+}
+
 export function Medicine({ dose }: { dose: PlannedDose }) {
+  const { name, doseText, mostGrowth } = sizesFor(dose.name.length + dose.doseText.length);
+
   return (
     <>
-      <SimpleText role="heading" variant={sizeFor(dose.name)}>
+      <SimpleText role="heading" variant={name} maxFontSizeMultiplier={mostGrowth}>
         {dose.name}
       </SimpleText>
-      <SimpleText variant="lead">{dose.doseText}</SimpleText>
+      <SimpleText variant={doseText} maxFontSizeMultiplier={mostGrowth}>
+        {dose.doseText}
+      </SimpleText>
     </>
   );
 }
 
-/** A long name is set smaller, so that its dose stays in view below it. */
-function sizeFor({ length }: string): SimpleVariant {
-  if (length <= 24) return 'name';
-  return length <= 44 ? 'title' : 'strong';
+/** Long texts are set smaller, so that the dose is seen without scrolling. */
+function sizesFor(letters: number): Sizes {
+  if (letters <= 40) return { name: 'name', doseText: 'lead' };
+  if (letters <= 64) return { name: 'title', doseText: 'body', mostGrowth: 1.2 };
+  return { name: 'strong', doseText: 'body', mostGrowth: 1 };
 }

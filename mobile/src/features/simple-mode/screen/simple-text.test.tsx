@@ -11,8 +11,8 @@ async function drawnSize(text, variant) {
   return Math.round(StyleSheet.flatten(style).fontSize * Math.min(2, maxFontSizeMultiplier));
 }
 
-test("short words follow the phone's text size", async () => {
-  expect(await drawnSize('850 mg', 'body')).toBe(56);
+test('short words grow as far as the page allows', async () => {
+  expect(await drawnSize('850 mg', 'body')).toBe(34);
 });
 
 test('a long word stops growing where it fills the line', async () => {

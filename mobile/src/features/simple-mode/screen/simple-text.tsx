@@ -13,22 +13,23 @@ type Props = Omit<TextProps, 'children'> & {
 };
 
 const SMALLEST = simpleTypeScale.body.fontSize;
-/** Twice the smallest. Beyond it a phone has no room for a medicine beside its dose. */
-const LARGEST_WHEN_SCALED = 2 * SMALLEST;
+/** Larger text in effect narrows the page. Below this, a medicine and its dose no longer fit. */
+const NARROWEST_PAGE = 260;
 /** A generous average for the system fonts, as a share of the font's size. */
 const LETTER_WIDTH = 0.58;
 
 /** Text on the relative's phone. It gives up size, down to 28 pt, rather than split a word. */
 export function SimpleText({ variant = 'body', tone = 'ink', inset = 0, style, ...props }: Props) {
   const { simpleColors } = useTheme();
-  const room = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * space.lg - inset;
+  const pageWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const room = pageWidth - 2 * space.lg - inset;
   const longestWord = Math.max(...props.children.split(' ').map((word) => word.length));
   const largestThatFits = room / (longestWord * LETTER_WIDTH);
 
   const usual = simpleTypeScale[variant];
   const fontSize = Math.max(SMALLEST, Math.min(usual.fontSize, Math.floor(largestThatFits)));
   const lineHeight = Math.round((usual.lineHeight * fontSize) / usual.fontSize);
-  const mostGrowth = Math.min(largestThatFits, LARGEST_WHEN_SCALED) / fontSize;
+  const mostGrowth = Math.min(largestThatFits / fontSize, pageWidth / NARROWEST_PAGE);
 
   return (
     <NativeText
