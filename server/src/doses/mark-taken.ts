@@ -54,7 +54,7 @@ export async function markTaken(
         and (id, relative_id) = ("doseId", "relativeId")
         and status <> 'taken' and ${by ? sql`true` : tapFits}
       returning doses.*
-    ), noticed as (${noticesToCaregivers({ type, now, by, about: dosesIn('taken') })}, dose_id)
+    ), noticed as (${noticesToCaregivers({ type, now, by, about: dosesIn('taken') })})
     select ${DOSE_FIELDS},
       to_json(array(select noticed from noticed where dose_id = doses.id)) as notices
     from taken as doses`.execute(db);

@@ -11,14 +11,14 @@ import type { Listeners } from './listeners.ts';
 const LONGEST_COMMIT_DELAY = 2 * MINUTE;
 
 /** Sends each notice to its caregiver's sockets on this process, once. */
-export function createNoticeDelivery({ db, clock }: Services, listeners: Listeners) {
+export function createNoticeDelivery({ db, preparedDb, clock }: Services, listeners: Listeners) {
   /** The creation times of the notices that were sent and that a sweep could still find. */
   const sent = new Map<number, string>();
   let sweepFrom = clock.now();
 
   async function send(ids: number[]) {
     if (ids.length === 0) return;
-    const notices = await selectNoticeFacts(db)
+    const notices = await selectNoticeFacts(preparedDb)
       .where(isAmong('notices.id', ids))
       .orderBy('notices.id')
       .$narrowType<{ caregiverId: NotNull }>()

@@ -16,7 +16,10 @@ interface Cause {
   by?: string | null;
 }
 
-/** An INSERT of one notice for each caregiver concerned, to run in the statement of its cause. */
+/**
+ * An INSERT of one notice for each caregiver concerned, to run in the statement of its cause. The
+ * lock leaves out anyone who is leaving just then, where the foreign key would fail the statement.
+ */
 export function noticesToCaregivers({ type, now, about, by = null }: Cause) {
   return sql<WrittenNotice>`
     insert into notices
@@ -24,8 +27,9 @@ export function noticesToCaregivers({ type, now, about, by = null }: Cause) {
     select ${type}, relative_id, caregiver_id, dose_id::uuid, medication_id::uuid,
       caregiver_id is not distinct from ${by}::uuid, ${now}, ${now}
     from (${about}) as about join circle_members using (relative_id)
+    for key share of circle_members
     on conflict do nothing
-    returning id, caregiver_id`;
+    returning id, caregiver_id, dose_id`;
 }
 
 /** The same for the relative's phone. */
@@ -35,8 +39,9 @@ export function noticesToPhones({ type, now, about }: Cause) {
     select ${type}, relative_id, devices.id, dose_id, ${now}, ${now}
     from (${about}) as about join devices using (relative_id)
     where devices.revoked_at is null
+    for key share of devices
     on conflict do nothing
-    returning id, caregiver_id`;
+    returning id, caregiver_id, dose_id`;
 }
 
 /** The `about` for the doses in a table expression. */
