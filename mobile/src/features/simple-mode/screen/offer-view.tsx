@@ -63,7 +63,9 @@ function MissedDose({ scene, offer: { dose } }: Props) {
         {question}
       </SimpleText>
       <Medicine dose={dose} />
-      <SimpleText tone="warning">{ifNot}</SimpleText>
+      <SimpleText tone="warning" maxFontSizeMultiplier={1.1}>
+        {ifNot}
+      </SimpleText>
       <Column style={{ marginTop: space.xl }}>
         <NextTime scene={scene} tone="quiet" />
         <AppointmentNotes scene={scene} />
