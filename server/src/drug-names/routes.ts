@@ -1,3 +1,4 @@
+import { storableString } from '@companion/core/fields';
 import { suggestionSchema } from '@companion/core/medications';
 import { z } from 'zod';
 
@@ -13,7 +14,7 @@ export function drugNameRoutes(app: App): void {
       config: { access: 'caregiver' },
       schema: {
         summary: 'Suggest up to five drug names for what has been typed',
-        querystring: z.object({ q: z.string().max(MAX_QUERY_LENGTH) }),
+        querystring: z.object({ q: storableString.max(MAX_QUERY_LENGTH) }),
         response: { 200: z.array(suggestionSchema) },
       },
     },
