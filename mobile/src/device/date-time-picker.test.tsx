@@ -1,9 +1,18 @@
+import { I18nProvider } from '@lingui/react';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { createI18n } from '@/locales/i18n';
 import { createLocale } from '../../dev/locale';
 import { DateTimePicker } from './date-time-picker';
 import { ServicesProvider } from './services';
+
+// On Android the library asks for its native dialogs as soon as it is imported.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const getEnforcing = (name) => (/^RNC.*Picker$/.test(name) ? {} : registry.getEnforcing(name));
+  return { ...registry, getEnforcing };
+});
 
 const pick = Platform.select({
   ios: (control, instant) =>
@@ -25,7 +34,14 @@ test.each([
     const onChange = jest.fn();
     await render(
       <ServicesProvider services={{ locale: createLocale('es', 'Europe/Madrid') }}>
-        <DateTimePicker mode={mode} value={value} onChange={onChange} accessibilityLabel="Start" />
+        <I18nProvider i18n={createI18n('es')}>
+          <DateTimePicker
+            mode={mode}
+            value={value}
+            onChange={onChange}
+            accessibilityLabel="Start"
+          />
+        </I18nProvider>
       </ServicesProvider>,
     );
 

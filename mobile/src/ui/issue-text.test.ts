@@ -29,11 +29,13 @@ test("a limit is written in the language's habit", () => {
 });
 
 test("a schema's own sentence is translated, with its params", () => {
-  const schema = z
-    .number()
-    .refine(() => false, { error: 'Enter {maximum} or less.', params: { maximum: 9 } });
+  const i18n = createI18n('es');
+  i18n.load('es', { 'Up to {most}.': 'Hasta {most}.' });
+  const schema = z.number().refine(() => false, { error: 'Up to {most}.', params: { most: 9 } });
 
-  expect(complaint(schema, 10, 'es')).toBe('Escribe 9 o menos.');
+  const [issue] = schema.safeParse(10, parseOptions).error.issues;
+
+  expect(issueText(issue, i18n)).toBe('Hasta 9.');
 });
 
 test("a schema's own sentence wins over the stock one", () => {

@@ -13,6 +13,7 @@ import { ToastProvider } from '../toast';
 export async function showScreen(Subject, { language = 'en' } = {}) {
   const services = createStandIns({
     language,
+    WebSocket: globalThis.outsideJest.WebSocket,
     clock: { now: () => new Date('2027-01-07T14:10:00Z') },
   });
   const routes = inMemoryContext({
