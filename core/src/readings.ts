@@ -14,7 +14,9 @@ export const readingContext = z.enum(['fasting', 'afterMeal', 'other']);
 export type ReadingContext = z.output<typeof readingContext>;
 
 function wholeNumber(least: number, most: number, message: string) {
-  return typedNumber.pipe(z.int(message).min(least, message).max(most, message));
+  // A number that is out of range is not compared with another, which would blame both.
+  const refusal = { error: message, abort: true };
+  return typedNumber.pipe(z.int(refusal).min(least, refusal).max(most, refusal));
 }
 
 /** The numbers that a reading can hold. Each takes a number, or text as it was typed. */

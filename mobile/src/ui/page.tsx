@@ -17,6 +17,7 @@ export type PageProps<Item> = {
     sections: readonly RowSection<Item>[];
     keyOf: (item: Item) => string;
     renderRow: (item: Item) => ReactElement;
+    footer?: ReactElement;
   };
   children?: ReactNode;
 };
@@ -51,6 +52,8 @@ export function Page<Item>({ heading, bottomInset = 0, query, list, children }: 
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={content}
       ListHeaderComponentStyle={sections.length === 0 && styles.grow}
+      ListFooterComponent={list.footer}
+      ListFooterComponentStyle={styles.footer}
       renderSectionHeader={({ section: { title, detail } }) => (
         <View style={styles.sectionHeader}>
           {!!title && <Section title={title} detail={detail} />}
@@ -78,5 +81,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
   },
   grow: { flexGrow: 1 },
+  footer: { marginTop: space.lg },
   sectionHeader: { paddingVertical: space.sm },
 });

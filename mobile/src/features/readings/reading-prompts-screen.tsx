@@ -48,7 +48,7 @@ function PromptsForm({ saved }: { saved: ReadingPrompts }) {
   const { t } = useLingui();
   const router = useRouter();
   const toast = useToast();
-  const { displayName: name, timeZone } = useRelative();
+  const { displayName: name } = useRelative();
   const zoneHint = useZoneHint();
   const types = useTypeOptions();
   const setPrompts = useSetReadingPrompts();

@@ -5,7 +5,6 @@ import { useRouter } from 'expo-router';
 import { useAccount } from '@/features/account/queries';
 import { useRelative } from '@/features/relatives/current-relative';
 import { Row } from '@/ui/row';
-import { Text } from '@/ui/text';
 
 import { CONTEXT_NAMES } from './reading-names';
 import { useReadingText } from './use-reading-text';
@@ -16,21 +15,16 @@ export function ReadingRow({ reading }: { reading: Reading }) {
   const text = useReadingText(reading.type);
   const author = useAuthor(reading);
   const { id, pulse, context } = reading;
+  const notes = [pulse && t`Pulse ${pulse}`, context && t(CONTEXT_NAMES[context])].filter(Boolean);
 
   return (
     <Row
       title={`${text.value(reading)} ${text.unit}`}
       detail={`${text.when(reading)} · ${author}`}
-      trailing={pulse !== null && t`Pulse ${pulse}`}
+      trailing={notes.length > 0 && notes.join(' · ')}
       chevron={false}
       onPress={() => router.push({ pathname: '/reading/[id]', params: { id } })}
-    >
-      {context && (
-        <Text variant="detail" tone="quiet">
-          {t(CONTEXT_NAMES[context])}
-        </Text>
-      )}
-    </Row>
+    />
   );
 }
 

@@ -38,7 +38,6 @@ export function ReadingsScreen() {
 
 function Readings() {
   const { t } = useLingui();
-  const { locale } = useServices();
   const router = useRouter();
   const zoneHint = useZoneHint();
   const types = useTypeOptions();
@@ -60,7 +59,7 @@ function Readings() {
         </>
       }
       query={recent}
-      list={{ ...readingRows, sections: [section] }}
+      list={{ ...readingRows, sections: [section], footer: <Disclaimer /> }}
     >
       <Segmented
         label={t`Type of reading`}
@@ -74,9 +73,6 @@ function Readings() {
             <ChartCard trend={trend} onChooseDays={setDays} />
             {trend.chart && <ReadingStatistics type={type} readings={trend.readings} />}
             <Shortcuts trend={trend} />
-            <Text variant="caption" tone="quiet">
-              {DISCLAIMER[locale.language]}
-            </Text>
           </>
         )}
       </Loaded>
@@ -92,6 +88,15 @@ function useListedReadings({ type, readings }: Trend) {
 
   if (readings.length > 0) return section;
   return { title: t`Latest reading`, data: latest.filter((reading) => reading.type === type) };
+}
+
+function Disclaimer() {
+  const { locale } = useServices();
+  return (
+    <Text variant="caption" tone="quiet" center>
+      {DISCLAIMER[locale.language]}
+    </Text>
+  );
 }
 
 function Shortcuts({ trend: { type, days } }: { trend: Trend }) {

@@ -1,7 +1,7 @@
 import type { Axis } from '@companion/core/chart-axes';
 import type { Line } from '@companion/core/reading-chart';
 import { useLingui } from '@lingui/react/macro';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, type TextProps, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useRelative } from '@/features/relatives/current-relative';
@@ -16,12 +16,8 @@ import { Marker } from './marker';
 const MAX_LABEL_SCALE = 2;
 const WIDTH_OF_THREE_DATES = 215;
 
-function Label({ children }: { children: string | number }) {
-  return (
-    <Text variant="caption" tone="quiet" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-      {children}
-    </Text>
-  );
+function Label(props: TextProps) {
+  return <Text variant="caption" tone="quiet" maxFontSizeMultiplier={MAX_LABEL_SCALE} {...props} />;
 }
 
 export function ValueLabels({ axis }: { axis: Axis }) {

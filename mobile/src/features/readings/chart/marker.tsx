@@ -21,8 +21,7 @@ export function Marker({ measure, x, y, size }: Props) {
 
   return (
     <Rect
-      x={x - size / 2}
-      y={y - size / 2}
+      transform={`translate(${x - size / 2} ${y - size / 2})`}
       width={size}
       height={size}
       rx={measure === 'diastolic' ? 1 : size / 2}

@@ -36,12 +36,12 @@ function NewReading() {
   }));
   const add = useAddReading();
   const correct = useCorrectReading(draft.id);
-  const isRetry = add.isError;
+  const isRetry = add.isError || correct.isError;
 
   async function save(reading: SentReading) {
     await add.mutateAsync(reading);
     // The try that failed may have arrived all the same, with values that were changed since.
-    if (isRetry || correct.isError) await correct.mutateAsync(reading);
+    if (isRetry) await correct.mutateAsync(reading);
     toast(t`Reading saved`);
     router.dismissTo({ pathname: '/readings', params: { type: reading.type } });
   }
