@@ -9,6 +9,9 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { MAX_CONTENT_WIDTH, radius, space, useTheme } from './theme';
 
+// The title shares its line with the close button, and is often one long drug name.
+const MAX_TITLE_SCALE = 1.4;
+
 type Props = { visible: boolean; title: string; onClose: () => void; children: ReactNode };
 
 export function Sheet({ visible, title, onClose, children }: Props) {
@@ -47,7 +50,7 @@ export function Sheet({ visible, title, onClose, children }: Props) {
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >
             <View style={styles.header}>
-              <Text variant="title" style={styles.title}>
+              <Text variant="title" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.title}>
                 {title}
               </Text>
               <IconButton icon={X} label={t`Close`} tone="neutral" filled onPress={onClose} />
