@@ -9,11 +9,12 @@ import {
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { type Api, noAnswer } from '@/api/client';
-import { relativeKey, relativesKey, useRefreshRelative } from '@/api/query-keys';
+import type { Api } from '@/api/client';
+import { relativeKey, useRefreshRelative } from '@/api/query-keys';
 import { useApi } from '@/api/use-api';
 import { useServices } from '@/device/services';
 import { useRelative } from '@/features/relatives/current-relative';
+import { useRelativeCalls } from '@/features/relatives/queries';
 
 export const RECENT_DAYS = 90;
 
@@ -102,10 +103,9 @@ export function useSetReadingPrompts() {
 }
 
 export function useSetGlucoseUnit() {
-  const queryClient = useQueryClient();
-  const relative = useRelative();
-  return useChange(async (api, glucoseUnit: GlucoseUnit) => {
-    await api.put(`/relatives/${relative.id}`, noAnswer, { ...relative, glucoseUnit });
-    await queryClient.invalidateQueries({ queryKey: relativesKey });
+  const { change } = useRelativeCalls();
+  const relativeId = useRelative().id;
+  return useMutation({
+    mutationFn: (glucoseUnit: GlucoseUnit) => change(relativeId, { glucoseUnit }),
   });
 }
