@@ -51,12 +51,13 @@ function RowContent({
   selected,
 }: Props) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale > NARROW_PHONE;
 
   return (
     <View style={styles.row}>
       <View style={[styles.divider, { backgroundColor: colors.line }]} />
-      {icon && <IconBadge icon={icon} tone={danger ? 'danger' : 'brand'} />}
+      {icon && hasRoomForIcon && <IconBadge icon={icon} tone={danger ? 'danger' : 'brand'} />}
       {leading}
       <View style={styles.body}>
         <View style={[styles.words, { flexBasis: WORDS_WIDTH * fontScale }]}>
@@ -84,6 +85,8 @@ function Detail({ children }: { children: string }) {
 
 // The trailing part drops below the words rather than leave them less room than this.
 const WORDS_WIDTH = 120;
+// On a narrow phone, or with large text, the icon gives way so that long words aren't split.
+const NARROW_PHONE = 320;
 
 const styles = StyleSheet.create({
   row: {
