@@ -29,7 +29,7 @@ export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
     },
     pushes: {
       title: 'What alerts carry',
-      text: "Alerts pass through the push services of Expo and of Apple or Google. They carry your relative's name, a time and what happened, such as a dose not confirmed. They never name a medicine or a reading.",
+      text: "Alerts pass through the push services of Expo and of Apple or Google. They carry your relative's name and time zone, a time and what happened, such as a dose not confirmed. They never name a medicine or a reading.",
     },
     never: {
       title: 'What never happens',
@@ -37,11 +37,11 @@ export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
     },
     control: {
       title: 'You decide',
-      text: 'It stays until it is deleted. In More you can export it, withdraw your consent, and delete the data of the relatives that you added.',
+      text: 'It stays until it is deleted. In More you can export it, withdraw your consent, and delete the data of the relatives that you added. Deleting one medication keeps its history.',
     },
     account: {
       title: 'Your account',
-      text: 'The server keeps your name, e-mail address, phone number and language, what it needs to check your sign-in, and an address for sending alerts to each phone. Your password is kept only as a hash. Your e-mail address is used only for your account.',
+      text: 'The server keeps your name, e-mail address, phone number, language and time zone, what it needs to check your sign-in, and an address for sending alerts to each phone. Your password is kept only as a hash. Your care circles see your name and e-mail address.',
     },
     crashes: {
       title: 'Crash reports',
@@ -67,7 +67,7 @@ export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
     },
     pushes: {
       title: 'Qué llevan los avisos',
-      text: 'Los avisos pasan por los servicios de Expo y de Apple o Google. Llevan el nombre de tu familiar, una hora y lo que ocurrió, como una toma sin confirmar. Nunca nombran un medicamento ni una medición.',
+      text: 'Los avisos pasan por los servicios de Expo y de Apple o Google. Llevan el nombre y la zona horaria de tu familiar, una hora y lo que ocurrió, como una toma sin confirmar. Nunca nombran un medicamento ni una medición.',
     },
     never: {
       title: 'Lo que nunca ocurre',
@@ -75,11 +75,11 @@ export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
     },
     control: {
       title: 'Tú decides',
-      text: 'Los datos se conservan hasta que se eliminan. En Más puedes exportarlos, retirar tu consentimiento y eliminar los de los familiares que añadiste.',
+      text: 'Los datos se conservan hasta que se eliminan. En Más puedes exportarlos, retirar tu consentimiento y eliminar los de los familiares que añadiste. Eliminar un medicamento conserva su historial.',
     },
     account: {
       title: 'Tu cuenta',
-      text: 'El servidor guarda tu nombre, correo, número de teléfono e idioma, lo necesario para comprobar tu inicio de sesión y una dirección para enviar avisos a cada teléfono. De tu contraseña solo se guarda un hash. Tu correo solo se usa para tu cuenta.',
+      text: 'El servidor guarda tu nombre, correo, número de teléfono, idioma y zona horaria, lo necesario para comprobar tu inicio de sesión y una dirección para enviar avisos a cada teléfono. De tu contraseña solo se guarda un hash. Tus círculos de cuidados ven tu nombre y tu correo.',
     },
     crashes: {
       title: 'Informes de fallos',

@@ -1,6 +1,10 @@
 import * as Sentry from '@sentry/react-native';
 import { startSentry } from './sentry';
 
+// What React Native does with an uncaught error. Sentry puts its own handler in front of it.
+const crash = jest.fn();
+ErrorUtils.setGlobalHandler(crash);
+
 function startReporting(send = jest.fn(async () => ({}))) {
   const crashReports = startSentry({
     dsn: 'https://key@crashes.invalid/1',
@@ -73,4 +77,16 @@ test('a report that cannot be delivered does not stop the next', async () => {
   crashReports.reportError(new RangeError('second'));
 
   expect(await sentEvents()).toHaveLength(2);
+});
+
+test('an uncaught error is reported as fatal, and still reaches React Native', async () => {
+  const { sentEvents } = startReporting();
+  const error = new RangeError('MARKED');
+
+  await ErrorUtils.getGlobalHandler()(error, true);
+
+  expect(await sentEvents()).toMatchObject([
+    { level: 'fatal', exception: { values: [{ type: 'RangeError' }] } },
+  ]);
+  expect(crash).toHaveBeenCalledWith(error, true);
 });

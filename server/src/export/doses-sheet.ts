@@ -1,4 +1,5 @@
 import { localDateOf, localTimeOf } from '@companion/core/calendar';
+import type { Dose } from '@companion/core/doses';
 
 import { type Sheet, sheetOf, type SheetSource } from './sheet.ts';
 
@@ -8,9 +9,10 @@ export async function dosesSheet(source: SheetSource): Promise<Sheet> {
   const dateAndTime = (instant: string) =>
     `${localDateOf(instant, timeZone)} ${localTimeOf(instant, timeZone)}`;
 
-  function markedBy(dose: { source: string | null; markedByName: string | null }) {
+  function markedBy(dose: Pick<Dose, 'status' | 'source' | 'markedByName'>) {
+    if (dose.status === 'pending' || dose.status === 'missed') return null;
     if (dose.source === 'relative') return relative.displayName;
-    return dose.source && (dose.markedByName ?? words.formerCaregiver);
+    return dose.markedByName ?? words.formerCaregiver;
   }
 
   return sheetOf(await dosesSoFar(source), [

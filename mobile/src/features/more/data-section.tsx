@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useRouter } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { Fragment } from 'react';
 
 import { useHasConsent } from '@/features/account/queries';
 import { DeleteAccountRow, WithdrawConsentRow } from '@/features/privacy/account-deletion-rows';
@@ -32,10 +33,14 @@ export function DeletionSection({ relative }: { relative?: Relative }) {
 
   return (
     <Section title={t`Deleting data`}>
-      {/* The key closes an open question if another relative takes this one's place. */}
-      <RowGroup key={relative?.id}>
-        {relative?.isOwner && <DeleteHealthDataRow relative={relative} />}
-        {relative?.isOwner && <RemoveRelativeRow relative={relative} />}
+      <RowGroup>
+        {relative?.isOwner && (
+          // The key closes an open question if another relative takes this one's place.
+          <Fragment key={relative.id}>
+            <DeleteHealthDataRow relative={relative} />
+            <RemoveRelativeRow relative={relative} />
+          </Fragment>
+        )}
         {hasConsent && <WithdrawConsentRow />}
         <DeleteAccountRow />
       </RowGroup>

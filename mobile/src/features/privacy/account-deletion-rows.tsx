@@ -68,14 +68,15 @@ function EffectOnRelatives() {
       people.map(({ displayName }) => displayName),
       i18n,
     );
-  const owned = namesOf(useOwnedCircles().data);
-  const joined = namesOf(useRelatives().data?.filter(({ isOwner }) => !isOwner));
+  const relatives = useRelatives().data;
+  const owned = namesOf(useOwnedCircles().data ?? relatives?.filter(({ isOwner }) => isOwner));
+  const joined = namesOf(relatives?.filter(({ isOwner }) => !isOwner));
 
   return (
     <>
       {!!owned && (
         <Text>
-          {t`Every medication, dose, appointment and reading of ${owned} is deleted. Reminders stop when their phone next connects.`}
+          {t`Every medication, dose, appointment and reading recorded for ${owned} is deleted. Reminders stop when their phone next connects.`}
         </Text>
       )}
       {!!joined && (

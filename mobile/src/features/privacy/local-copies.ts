@@ -1,3 +1,5 @@
+import { byRelative } from '@companion/core/fields';
+
 import type { Services } from '@/device/services';
 import { forgetCalendarEvents } from '@/features/appointments/calendar-events';
 import { findCardPhoto, forgetCardPhoto } from '@/features/health-card/card-records';
@@ -55,7 +57,14 @@ async function forget(services: Services, record: KnownRecord): Promise<void> {
   const photo = await findCardPhoto(services, record);
   if (photo) await forgetCardPhoto(services, photo);
   await forgetCalendarEvents(services, record.relativeId);
+  await dismissAlerts(services, record.relativeId);
   await services.database.run('DELETE FROM known_records WHERE relative_id = ?', [
     record.relativeId,
   ]);
+}
+
+async function dismissAlerts({ push }: Services, relativeId: string): Promise<void> {
+  for (const { id, data } of await push.displayed()) {
+    if (byRelative.safeParse(data).data?.relativeId === relativeId) await push.dismiss(id);
+  }
 }
