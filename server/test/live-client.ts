@@ -8,11 +8,14 @@ export async function openSocket(server) {
     socket.addEventListener('close', ({ code, reason }) => resolve({ code, reason }));
   });
   await once(socket, 'open');
-  return {
-    closed,
-    send: (text) => socket.send(text),
-    next: async () => JSON.parse((await messages.next()).value[0].data),
-  };
+
+  const next = async () => JSON.parse((await messages.next()).value[0].data);
+  /** Skips events, such as the `catch_up` that a newly started process causes. */
+  async function nextNotice() {
+    const message = await next();
+    return message.event ? nextNotice() : message;
+  }
+  return { closed, send: (text) => socket.send(text), next, nextNotice };
 }
 
 /** An app's live connection, once the server has accepted its token. */

@@ -1,6 +1,6 @@
 import { SECOND } from '@companion/core/durations';
 import { greetingSchema } from '@companion/core/live';
-import type { WebSocket } from '@fastify/websocket';
+import type { WebSocket } from 'ws';
 
 import { consentRequired } from '../access.ts';
 import { deviceRevoked, identify } from '../callers.ts';

@@ -1,5 +1,5 @@
 import { type LiveEvent, REFUSAL_CLOSE_CODE } from '@companion/core/live';
-import type { WebSocket } from '@fastify/websocket';
+import type { WebSocket } from 'ws';
 
 import type { Caller } from '../callers.ts';
 import { Refusal } from '../refusal.ts';

@@ -18,7 +18,7 @@ test('a tap reaches a socket on another server process', async () => {
 
   await relativePhone.confirm(dose, '2027-03-01T09:05:00Z');
 
-  expect(await live.next()).toMatchObject({
+  expect(await live.nextNotice()).toMatchObject({
     title: "Taken: Carmen's 09:00 dose",
     body: 'Confirmed at 09:05.',
     data: { type: 'dose_taken', doseId: dose.id },

@@ -1,6 +1,7 @@
 import { SECOND } from '@companion/core/durations';
 import { HEARTBEAT_EVERY } from '@companion/core/live';
-import websocket, { type WebSocket } from '@fastify/websocket';
+import websocket from '@fastify/websocket';
+import type { WebSocket } from 'ws';
 
 import type { App } from '../app.ts';
 import { Refusal } from '../refusal.ts';
@@ -37,7 +38,7 @@ export async function liveRoutes(app: App, services: Services): Promise<void> {
     schema: {
       summary: 'A WebSocket that sends each new notice. Its first message must be `{token}`',
     },
-    wsHandler: (socket) => greet(services, listeners, socket),
+    wsHandler: (socket: WebSocket) => greet(services, listeners, socket),
     handler: () => {
       throw new Refusal(400, 'websocket_only', 'Open this address as a WebSocket.');
     },
