@@ -38,9 +38,16 @@ let template;
 
 export async function createTestDatabase() {
   template ??= prepareTemplate();
+  return copyOf(await template);
+}
+
+export function createEmptyDatabase() {
+  return copyOf('template0');
+}
+
+async function copyOf(original) {
   const name = `companion_test_${randomBytes(8).toString('hex')}`;
-  const create = `create database ${name} template ${await template}`;
-  await asAdmin((admin) => admin.query(create));
+  await asAdmin((admin) => admin.query(`create database ${name} template ${original}`));
   return {
     url: urlOf(name),
     drop: () => asAdmin((admin) => admin.query(`drop database ${name} with (force)`)),

@@ -44,6 +44,9 @@ export function createPool(config: Config, log: Log, size = config.DATABASE_POOL
     statement_timeout: DATABASE_TIMEOUT,
     // A stalled PostgreSQL can't enforce its own time-out.
     query_timeout: DATABASE_TIMEOUT + 250,
+    // Only in this mode does that time-out close the connection. One that went back to the pool
+    // could still run a late `begin`, and no write made on it afterwards would be committed.
+    pipeline: true,
     idle_in_transaction_session_timeout: 6 * DATABASE_TIMEOUT,
   });
   const logLostConnection = (error: Error) =>

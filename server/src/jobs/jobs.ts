@@ -24,7 +24,8 @@ export const jobs = {
 };
 
 /** The jobs that shouldn't wait for their next turn when there is work for them. */
-export type UrgentJob = 'minute' | 'sendPushes' | 'sendMail';
+export const URGENT_JOBS = ['minute', 'sendPushes', 'sendMail'] as const;
+export type UrgentJob = (typeof URGENT_JOBS)[number];
 
 export interface JobQueue {
   /** Never waits or throws. */

@@ -1,74 +1,66 @@
-import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
-import type pg from 'pg';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { SECOND } from '@companion/core/durations';
+import { Logger, makeWorkerUtils } from 'graphile-worker';
 
 import { createPool } from '../database/database.ts';
-import type { Log } from '../log.ts';
-import type { Services } from '../services.ts';
-import { type JobQueue, jobs, type UrgentJob } from './jobs.ts';
+import type { Parts, Services } from '../services.ts';
+import { type JobQueue, URGENT_JOBS, type UrgentJob } from './jobs.ts';
+import { CONCURRENCY, optionsOf, runUntilTrouble } from './runner.ts';
 
-const CONCURRENCY = 5;
 /** Starts that come this close together become one job. */
 const GATHER_MS = 100;
+const RESTART_AFTER = SECOND;
 
 export interface Worker extends JobQueue {
-  run(services: Services): Promise<void>;
-  stop(): Promise<void>;
+  /** Runs the jobs, through any trouble with the database, until `stopping` aborts. */
+  run(services: Services, stopping: AbortSignal): Promise<void>;
+  /** Asks the other processes to take up whatever this one leaves undone. */
+  close(): Promise<void>;
 }
 
-/** Runs the jobs through graphile-worker, which gives each turn to one of the server processes. */
-export function createWorker(log: Log): Worker {
-  let running: { runner: Runner; pool: pg.Pool } | undefined;
-  const gathering = new Set<UrgentJob>();
+/** Queues the jobs in graphile-worker, which gives each turn to one of the server processes. */
+export async function openWorker({ config, log }: Pick<Parts, 'config' | 'log'>): Promise<Worker> {
+  const pgPool = createPool(config, log, CONCURRENCY);
+  const logger = new Logger(() => (level, message) => {
+    log[level === 'error' ? 'warn' : 'debug'](message);
+  });
+  const queue = await makeWorkerUtils({ pgPool, logger });
+  const gathering = new Map<UrgentJob, NodeJS.Timeout>();
 
   async function enqueue(name: UrgentJob) {
+    clearTimeout(gathering.get(name));
     gathering.delete(name);
     try {
-      await running?.runner.addJob(name, {}, optionsOf(name));
+      await queue.addJob(name, {}, optionsOf(name));
     } catch (error) {
       log.warn({ err: error, job: name }, 'A job must wait for its next turn');
     }
   }
+  const enqueueUrgentJobs = () => Promise.all(URGENT_JOBS.map(enqueue));
 
   return {
     start(name) {
       if (gathering.has(name)) return;
-      gathering.add(name);
-      setTimeout(() => void enqueue(name), GATHER_MS).unref();
+      gathering.set(name, setTimeout(() => void enqueue(name), GATHER_MS).unref());
     },
-    async run(services) {
-      const pool = createPool(services.config, log, CONCURRENCY);
-      running = { pool, runner: await startRunner(services, pool) };
+    async run(services, stopping) {
+      while (!stopping.aborted) {
+        try {
+          // The jobs of a process that was killed.
+          await queue.cleanup({ tasks: ['DELETE_PERMAFAILED_JOBS'] });
+          await enqueueUrgentJobs();
+          await runUntilTrouble(services, { pgPool, logger }, stopping);
+        } catch (error) {
+          log.error({ err: error }, 'The jobs are interrupted');
+          await sleep(RESTART_AFTER);
+        }
+      }
     },
-    async stop() {
-      const stopping = running;
-      running = undefined;
-      await stopping?.runner.stop();
-      await stopping?.pool.end();
+    async close() {
+      await enqueueUrgentJobs();
+      await queue.release();
+      await pgPool.end();
     },
   };
-}
-
-function optionsOf(name: string) {
-  return { jobKey: name, maxAttempts: 1 };
-}
-
-function startRunner(services: Services, pgPool: pg.Pool): Promise<Runner> {
-  const { log } = services;
-  const named = Object.entries(jobs);
-  const tasks = named.map(([name, job]) => {
-    const logFailure = (error: unknown) => log.error({ err: error, job: name }, 'A job failed');
-    return [name, () => job.run(services).catch(logFailure)] as const;
-  });
-  return run({
-    pgPool,
-    concurrency: CONCURRENCY,
-    noHandleSignals: true,
-    taskList: Object.fromEntries(tasks),
-    parsedCronItems: parseCronItems(
-      named.map(([name, job]) => ({ task: name, match: job.cron, options: optionsOf(name) })),
-    ),
-    logger: new Logger(() => (level, message) => {
-      log[level === 'error' ? 'warn' : 'debug'](message);
-    }),
-  });
 }

@@ -1,41 +1,16 @@
-import { text } from 'node:stream/consumers';
-
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { mailedResetCode, signUpConfirmed, tableText } from '../../test/accounts.ts';
 import { signUp } from '../../test/families.ts';
 import { newServer } from '../../test/fixtures.ts';
+import { startLocalSmtp } from '../../test/local-smtp.ts';
 import { createSmtpMailer } from './mailer.ts';
-
-const refusal = (responseCode, reason) => Object.assign(new Error(reason), { responseCode });
-const REFUSALS = {
-  'unknown@example.org': refusal(550, 'unknown@example.org does not exist'),
-  'full@example.org': refusal(452, 'full@example.org is over its quota'),
-};
 
 /** The real mailer, sending to an SMTP server on this machine. */
 async function serverWithSmtp() {
-  const smtp = { isDown: false, recipientsTried: [], received: [] };
-  const listener = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onConnect: (_session, done) => done(smtp.isDown ? refusal(421, 'Down') : undefined),
-    onRcptTo({ address }, _session, done) {
-      smtp.recipientsTried.push(address);
-      done(REFUSALS[address]);
-    },
-    async onData(stream, _session, done) {
-      smtp.received.push(await text(stream));
-      done();
-    },
-  });
-  await new Promise((resolve) => listener.listen(0, '127.0.0.1', resolve));
-  onTestFinished(() => new Promise((resolve) => listener.close(resolve)));
-
-  const SMTP_URL = `smtp://127.0.0.1:${listener.server.address().port}`;
-  const mailer = createSmtpMailer({ SMTP_URL, MAIL_FROM: 'care@example.org' });
+  const smtp = await startLocalSmtp();
+  onTestFinished(smtp.stop);
+  const mailer = createSmtpMailer({ SMTP_URL: smtp.url, MAIL_FROM: 'care@example.org' });
   return { smtp, mailer, server: await newServer({ mailer }) };
 }
 

@@ -9,11 +9,11 @@ import { causeOfFailure } from './mailer.ts';
 const RETRY_AFTER = MINUTE;
 
 /** Sends the codes that are waiting. What fails stays in the table for a later run. */
-export async function sendMail(services: Services): Promise<void> {
+export async function sendMail(services: Services, stopping?: AbortSignal): Promise<void> {
   const { db, clock, mailer, log } = services;
   const startedAt = clock.now();
 
-  for (;;) {
+  while (!stopping?.aborted) {
     const claimed = await claimNext(services, startedAt);
     if (!claimed) return;
     try {

@@ -15,9 +15,9 @@ type Batch = () => Promise<void>;
  * Pushes all that is due, a batch at a time. A run that finds another one sending leaves the work to
  * it, which is safe because each looks again after every batch.
  */
-export async function sendPushes(services: Services): Promise<void> {
+export async function sendPushes(services: Services, stopping?: AbortSignal): Promise<void> {
   let batch = await mostUrgentBatch(services);
-  while (batch && (await runAlone(services.db, batch))) {
+  while (batch && !stopping?.aborted && (await runAlone(services.db, batch))) {
     batch = await mostUrgentBatch(services);
   }
 }
