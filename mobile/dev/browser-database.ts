@@ -7,6 +7,10 @@ export function createBrowserDatabase(storageKey: string): Database {
   return takeTurns(() => open(`${storageKey}.sqlite`));
 }
 
+export function eraseBrowserDatabase(storageKey: string): void {
+  localStorage.removeItem(`${storageKey}.sqlite`);
+}
+
 async function open(storageKey: string): Promise<Sql> {
   const sqlJs = await initSqlJs();
   const sqlite = new sqlJs.Database(toByteArray(localStorage.getItem(storageKey) ?? ''));

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { chromium, type Browser, type Page } from 'playwright-core';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const FIRST_BUNDLE_MS = 300_000;
+export const FIRST_BUNDLE_MS = 600_000;
 
 export function launchChromium(): Promise<Browser> {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
@@ -24,6 +24,10 @@ export interface PhoneOptions {
   timeZone?: string;
   /** Holds the phone's clock at this instant. */
   time?: string | Date;
+  /** The server's address, if it isn't the one that the preview was started for. */
+  api?: string;
+  /** Run in the page before the preview's own code. */
+  scripts?: (string | (() => void))[];
 }
 
 export async function openPhone(
@@ -39,14 +43,20 @@ export async function openPhone(
     timezoneId: timeZone,
   });
   if (options.time) await page.clock.setFixedTime(options.time);
-  // Metro's sockets lead nowhere, so that saving a file doesn't reload the page under a test.
-  await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+  for (const script of options.scripts ?? []) await page.addInitScript(script);
 
   const url = new URL(options.path ?? '/', previewUrl);
   url.searchParams.set('phone', 'test');
   url.searchParams.set('lang', language);
   if (options.token) url.searchParams.set('token', options.token);
   if (options.deviceToken) url.searchParams.set('deviceToken', options.deviceToken);
-  await page.goto(url.href, { timeout: FIRST_BUNDLE_MS });
+  if (options.api) url.searchParams.set('api', options.api);
+  await visit(page, url.href);
   return page;
+}
+
+export async function visit(page: Page, url: string): Promise<void> {
+  // Metro's sockets lead nowhere, so that saving a file doesn't reload the page under a test.
+  await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+  await page.goto(url, { timeout: FIRST_BUNDLE_MS });
 }
