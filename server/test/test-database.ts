@@ -45,7 +45,7 @@ export function createEmptyDatabase() {
   return copyOf('template0');
 }
 
-async function copyOf(original) {
+export async function copyOf(original) {
   const name = `companion_test_${randomBytes(8).toString('hex')}`;
   await asAdmin((admin) => admin.query(`create database ${name} template ${original}`));
   return {
