@@ -7,7 +7,7 @@ import type { Caregiver } from '../callers.ts';
 import type { Database } from '../database/database.ts';
 import { changeRelative } from '../relatives/change-relative.ts';
 import type { Services } from '../services.ts';
-import { hashToken, keyedHash } from '../tokens.ts';
+import { hashToken, keyedHash, newToken } from '../tokens.ts';
 import { findCode, issueCode, spendCode, voidCodes } from './one-time-codes.ts';
 
 export function issueLinkCode(
@@ -36,7 +36,7 @@ export async function linkPhone(
   // The token follows from the attempt's random id. So a phone whose answer was lost can be given
   // it again, though only its hash is stored.
   const secret = keyedHash(services.config, `device ${code} ${installId} ${attemptId}`);
-  const deviceToken = `dv_${secret.toString('base64url')}`;
+  const deviceToken = newToken('device', secret);
   const tokenHash = hashToken(deviceToken);
 
   await changeRelative(services, relativeId, async (db) => {

@@ -12,11 +12,13 @@ import type { App } from '../app.ts';
 import { networkOf } from '../guessing/network-of.ts';
 import type { Services } from '../services.ts';
 import { issueLinkCode, linkPhone } from './link-phone.ts';
+import { sharedLinkRoutes } from './shared-link-routes.ts';
 import { issueUnlinkCode, unlinkFromAfar, unlinkWithCode } from './unlink-phone.ts';
 
 export function linkingRoutes(app: App, services: Services): void {
   linkRoutes(app, services);
   unlinkRoutes(app, services);
+  sharedLinkRoutes(app);
 }
 
 function linkRoutes(app: App, services: Services): void {

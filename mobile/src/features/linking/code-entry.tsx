@@ -1,24 +1,18 @@
 import { CODE_ALPHABET, CODE_LENGTH } from '@companion/core/link-codes';
 import { useLingui } from '@lingui/react/macro';
 import type { UseMutationResult } from '@tanstack/react-query';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { hasCode } from '@/api/api-error';
 import { useServices } from '@/device/services';
-import { SimplePage } from '@/features/simple-mode/screen/simple-page';
+import { KeypadPage } from '@/features/simple-mode/screen/keypad-page';
 import { SimpleText } from '@/features/simple-mode/screen/simple-text';
-import { Icon } from '@/ui/icon';
 import { Keypad } from '@/ui/keypad';
-import { MIN_TARGET, radius, space, useTheme } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { space } from '@/ui/theme';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { useErrorText } from '@/ui/use-error-text';
 
 import { TypedCode } from './typed-code';
-
-/** The words are large already, and must leave the keys their room. */
-const MAX_TEXT_SCALE = 1.1;
 
 interface Props {
   title: string;
@@ -32,7 +26,6 @@ interface Props {
 /** A whole screen on which the relative types a code. */
 export function CodeEntry({ title, submitLabel, code, onChange, redeem, onBack }: Props) {
   const { t } = useLingui();
-  const { colors } = useTheme();
   const { haptics } = useServices();
 
   function type(typed: string) {
@@ -46,46 +39,23 @@ export function CodeEntry({ title, submitLabel, code, onChange, redeem, onBack }
     if (isSpent(error)) onChange('');
   }
 
-  const header = (
-    <View style={styles.header}>
-      <Touchable role="button" aria-label={t`Back`} onPress={onBack} style={styles.back}>
-        <Icon icon={ArrowLeft} tone="brand" size={32} />
-      </Touchable>
-      <SimpleText
-        role="heading"
-        variant="strong"
-        inset={MIN_TARGET}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        style={styles.title}
-      >
-        {title}
-      </SimpleText>
-    </View>
-  );
-  const footer = (
-    <>
-      {redeem.error && <Problem error={redeem.error} />}
-      <Touchable
-        role="button"
-        aria-busy={redeem.isPending}
-        disabled={code.length < CODE_LENGTH || redeem.isPending}
-        onPress={() => redeem.mutate(code, { onError })}
-        style={[styles.submit, { backgroundColor: colors.brand }]}
-      >
-        <SimpleText variant="strong" tone="onFill" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {redeem.isPending ? t`One moment.` : submitLabel}
-        </SimpleText>
-      </Touchable>
-    </>
-  );
+  const submit = {
+    label: redeem.isPending ? t`One moment.` : submitLabel,
+    disabled: code.length < CODE_LENGTH,
+    busy: redeem.isPending,
+    onPress: () => redeem.mutate(code, { onError }),
+  };
 
   return (
-    <SimplePage header={header} button={footer}>
+    <KeypadPage
+      title={title}
+      onBack={onBack}
+      submit={submit}
+      problem={redeem.error && <Problem error={redeem.error} />}
+    >
       <TypedCode code={code} />
       <Keypad keys={CODE_ALPHABET} columns={6} value={code} onChange={type} />
-      {/* It takes up the slack, so that the keys stay put when a message comes or goes. */}
-      <View style={styles.slack} />
-    </SimplePage>
+    </KeypadPage>
   );
 }
 
@@ -97,7 +67,7 @@ function Problem({ error }: { error: Error }) {
   useAnnouncement(lines.join('. '));
 
   return (
-    <View accessible role="alert" style={styles.problem}>
+    <View accessible role="alert" style={{ marginBottom: space.sm }}>
       {lines.map((line) => (
         <SimpleText key={line} tone="danger" maxFontSizeMultiplier={1}>
           {line}
@@ -111,12 +81,3 @@ function Problem({ error }: { error: Error }) {
 function isSpent(error: Error): boolean {
   return hasCode(error, 'code_expired') || hasCode(error, 'code_used');
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingTop: space.sm },
-  back: { justifyContent: 'center' },
-  title: { flex: 1, textAlign: 'left' },
-  slack: { flexGrow: 1, marginTop: -space.xl },
-  problem: { marginBottom: space.sm },
-  submit: { justifyContent: 'center', minHeight: 72, padding: space.sm, borderRadius: radius.card },
-});

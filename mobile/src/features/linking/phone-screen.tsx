@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import { HealthGate } from '@/features/navigation/health-gate';
 import { useRelative } from '@/features/relatives/current-relative';
@@ -50,7 +49,7 @@ function PhoneSettings() {
       {!!phoneLinkedAt && (
         <Section title={t`Change or unlink`}>
           <RowGroup>
-            <Row icon={Smartphone} title={t`Link another phone`} onPress={openLinking} />
+            <Row title={t`Link another phone`} onPress={openLinking} />
             <UnlinkRows />
           </RowGroup>
         </Section>

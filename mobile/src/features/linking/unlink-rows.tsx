@@ -1,6 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 
 import { useRelative } from '@/features/relatives/current-relative';
@@ -26,8 +24,8 @@ export function UnlinkRows() {
 
   return (
     <>
-      <Row icon={KeyRound} title={t`Get an unlink code`} onPress={() => setSheet('code')} />
-      <Row icon={Unlink} danger title={t`Unlink now`} onPress={() => setSheet('question')} />
+      <Row title={t`Get an unlink code`} onPress={() => setSheet('code')} />
+      <Row danger title={t`Unlink now`} onPress={() => setSheet('question')} />
       <Sheet visible={sheet === 'code'} title={t`Unlink code`} onClose={close}>
         <UnlinkCode />
       </Sheet>
