@@ -41,7 +41,7 @@ export const pushRegistrationSchema = z.object({
   token: optionalText(200).describe('Null keeps the token that was last registered.'),
   language,
   // A zone that the server doesn't know must not cost a caregiver their alerts.
-  timeZone: timeZone.nullable().default(null).catch(null),
+  timeZone: optionalText(64).transform((name) => timeZone.safeParse(name).data ?? null),
   twelveHourClock: z.boolean().default(false),
 });
 export type PushRegistration = z.output<typeof pushRegistrationSchema>;
