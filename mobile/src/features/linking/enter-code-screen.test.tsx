@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { openPhone } from '../../../test/kit';
 import { familyWithLinkCode, keyIn } from '../../../test/linking';
 
@@ -50,7 +52,7 @@ test('a code whose answer was lost still links that phone, even after a restart'
   await phone.reopen(path);
   await phone.press('Continue');
 
-  expect(await phone.findByText('Carmen')).toBeOnTheScreen();
+  await waitFor(() => expect(phone.getByText('Carmen')).toBeOnTheScreen());
 });
 
 test('Back leads to the first choice', async () => {

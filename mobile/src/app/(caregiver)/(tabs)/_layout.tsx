@@ -1,1 +1,3 @@
 export { TabsLayout as default } from '@/features/navigation/tabs-layout';
+
+export const unstable_settings = { anchor: 'today' };

@@ -14,8 +14,8 @@ export const MORE_CITIES: Record<string, string> = {
     'A Coruña, Alicante, Bilbao, Ceuta, Córdoba, Gijón, Granada, Málaga, Melilla, Murcia, Oviedo, Palma de Mallorca, Pamplona, Salamanca, Santander, Sevilla, Seville, Valladolid, Vigo',
 };
 
-export const COUNTRY_NICKNAMES: Record<string, string> = {
-  GB: 'UK Great Britain England Scotland Wales Gran Bretaña Inglaterra Escocia Gales',
-  NL: 'Holland Holanda',
-  US: 'USA EEUU EE UU',
+export const COUNTRY_NICKNAMES: Record<string, string[]> = {
+  GB: ['UK', 'Britain', 'England', 'Scotland', 'Wales', 'Inglaterra', 'Escocia', 'Gales'],
+  NL: ['Holland', 'Holanda'],
+  US: ['US', 'USA', 'EEUU', 'EE. UU.'],
 };

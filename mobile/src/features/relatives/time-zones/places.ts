@@ -36,24 +36,35 @@ export function placesIn(countryCode: string | null, language: Language): Place[
     .filter(isKnownToPhone);
 }
 
-/** By city or country, in either language. Those found by their own name come first. */
+/** By city or country, in either language. */
 export function findPlaces(search: string, language: Language): Place[] {
-  const words = fold(search).split(' ');
-  const matches = (text: string) => words.every((word) => wordsOf(text).includes(` ${word}`));
-  const byOwnName: Place[] = [];
-  const others: Place[] = [];
+  const typed = fold(search);
+  const matches = (text: string) =>
+    typed.split(' ').every((word) => wordsOf(text).includes(` ${word}`));
 
-  for (const zone of zones) {
-    const country = countryOf(zone, language);
-    const nicknames = COUNTRY_NICKNAMES[zone.countryCode] ?? '';
-    const region = `${zone.countryName} ${countryOf(zone, 'es')} ${nicknames}`;
-    const ownNames = `${cityName(zone.name, 'en')} ${cityName(zone.name, 'es')}`;
-    const city = matches(`${ownNames} ${region} ${zone.name}`)
+  const found = zones.flatMap((zone) => {
+    const countryNames = [
+      zone.countryName,
+      countryOf(zone, 'es'),
+      ...(COUNTRY_NICKNAMES[zone.countryCode] ?? []),
+    ];
+    const countries = countryNames.join(' ');
+    const ownNames = search.includes('/')
+      ? zone.name
+      : `${cityName(zone.name, 'en')} ${cityName(zone.name, 'es')}`;
+    const city = matches(`${ownNames} ${countries}`)
       ? cityName(zone.name, language)
-      : citiesOf(zone).find((other) => matches(`${other} ${region}`));
-    if (city) (matches(ownNames) ? byOwnName : others).push({ timeZone: zone.name, city, country });
-  }
-  return [...byOwnName, ...others].slice(0, MOST_PLACES).filter(isKnownToPhone);
+      : citiesOf(zone).find((other) => matches(`${other} ${countries}`));
+    if (!city) return [];
+
+    // "Spain" means Madrid before Port of Spain, and "Mexico" means Mexico City before Tijuana.
+    const isTheCountry = countryNames.some((name) => wordsOf(name) === ` ${typed}`);
+    const rank = 2 * Number(isTheCountry) + Number(matches(ownNames));
+    return { rank, place: { timeZone: zone.name, city, country: countryOf(zone, language) } };
+  });
+
+  const best = found.sort((one, other) => other.rank - one.rank).slice(0, MOST_PLACES);
+  return best.map(({ place }) => place).filter(isKnownToPhone);
 }
 
 function citiesOf({ name, mainCities }: Zone): string[] {
