@@ -72,4 +72,10 @@ export type Confirmation = z.output<typeof confirmationSchema>;
 
 export const skipSchema = z.object({ reason: requiredText(120) });
 
+export const undoSchema = z.object({
+  confirmedAt: instant
+    .nullish()
+    .describe('As it was read, so null for a skip. If the dose now has another answer: 409.'),
+});
+
 export const asNeededDoseSchema = z.object({ id: id.optional(), confirmedAt: instant });

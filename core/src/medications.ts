@@ -106,6 +106,7 @@ export const medicationSchema = prescriptionSchema.extend({
   notes: z.string().nullable(),
   unitsPerDose: z.number(),
   version: z.number(),
+  continuesId: sentId.nullable().describe('The medication that this one takes over from.'),
   stockLeft: z.number().nullable(),
   daysLeft: z.number().nullable().describe('Null with no count, or if it lasts the whole course.'),
   lastTakenAt: sentInstant.nullable(),

@@ -62,6 +62,32 @@ test('an undo after the deadline makes the dose missed', async () => {
   expect(await noticeTypesOf(family)).toEqual(['dose_missed']);
 });
 
+test('undoing a late "taken" alerts again those whose "Missed" it had replaced', async () => {
+  const family = await familyWithDoseAt(NINE);
+  const { server } = family;
+  const sibling = await family.addSibling();
+  await takeAt(family, family.dose, '2027-03-01T11:00:00Z');
+  await server.settle();
+
+  await undo(family);
+
+  await server.settle();
+  const pushes = server.pushSender.sent.filter(({ target }) => target === sibling.id);
+  expect(pushes.map(({ data }) => data.type)).toEqual(['dose_missed', 'dose_taken', 'dose_missed']);
+});
+
+test('an undo that was meant for a skip leaves alone a tap that has arrived since', async () => {
+  const family = await familyWithDoseAt(NINE);
+  const skipped = await skip(family);
+  await takeAt(family, family.dose, NINE);
+
+  await expect(
+    family.caregiver.post(`/doses/${skipped.id}/undo`, { confirmedAt: skipped.confirmedAt }),
+  ).rejects.toThrow('changed_meanwhile');
+
+  expect(await linesOn(family, '2027-03-01')).toEqual(['2027-03-01 09:00 taken']);
+});
+
 test("a replayed tap doesn't undo the undo", async () => {
   const family = await familyWithDoseAt(NINE);
   await takeAt(family, family.dose, '2027-03-01T08:30:00Z');

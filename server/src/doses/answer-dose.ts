@@ -68,10 +68,17 @@ export async function skip({ db, caregiver, dose }: Answering, reason: string) {
   return [];
 }
 
-/** Takes back a "taken" or a skip. */
-export async function undo(answering: Answering): Promise<WrittenNotice[]> {
+/** Takes back a "taken" or a skip, unless it is not the one that the caregiver was looking at. */
+export async function undo(
+  answering: Answering,
+  seenConfirmedAt = answering.dose.confirmedAt,
+): Promise<WrittenNotice[]> {
   const { db, caregiver, dose, medication, relative, now } = answering;
   if (dose.status === 'pending' || dose.status === 'missed') return [];
+  if (dose.confirmedAt !== seenConfirmedAt) {
+    const message = /* i18n */ 'This dose has just changed. Check it again.';
+    throw new Refusal(409, 'changed_meanwhile', message);
+  }
   if (dose.asNeeded) {
     await db.deleteFrom('doses').where('id', '=', dose.id).execute();
     return [];
@@ -105,9 +112,6 @@ async function forgetAnswer({ db, dose }: Answering, status: 'pending' | 'missed
     })
     .where('id', '=', doseId)
     .execute();
-  await db
-    .deleteFrom('notices')
-    .where('doseId', '=', doseId)
-    .where('type', 'in', ['dose_taken', 'taken_off_plan'])
-    .execute();
+  // An earlier "Missed" goes too: "Taken" has replaced it on the phones, so it must be sent anew.
+  await db.deleteFrom('notices').where('doseId', '=', doseId).execute();
 }

@@ -32,9 +32,13 @@ export async function dropDouble(
   const isThatDay = ({ localDate }: Slot) => localDate === taken.localDate;
 
   const next = unanswered.find(({ scheduledAt }) => scheduledAt >= taken.scheduledAt);
-  const isDayOverfull =
-    doses.filter(isThatDay).length > slotsOn(medication, taken.localDate).length;
-  const surplus = isDayOverfull && nearestTo(taken.scheduledAt, unanswered.filter(isThatDay));
+  const slots = slotsOn(medication, taken.localDate);
+  const isDayOverfull = doses.filter(isThatDay).length > slots.length;
+  const nearest = nearestTo(
+    taken.scheduledAt,
+    isDayOverfull ? unanswered.filter(isThatDay) : slots,
+  );
+  const surplus = unanswered.find(({ scheduledAt }) => scheduledAt === nearest?.scheduledAt);
   const double = next && followsTooSoon(medication, next, taken) ? next : surplus;
   if (!double) return;
   await db.deleteFrom('doses').where('id', '=', double.id).where('status', '!=', 'taken').execute();

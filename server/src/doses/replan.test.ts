@@ -140,3 +140,13 @@ test('deleting a medication and adding it again adds no dose today', async () =>
     '2027-03-02 10:00 pending',
   ]);
 });
+
+test('a dose that is still being asked for is the next one that the caregiver is told of', async () => {
+  const family = await familyWithDoseAt(EIGHT);
+  await family.clock.advanceTo('2027-03-01T08:10:00Z');
+
+  expect(await editMedication(family, { times: ['21:00'] })).toMatchObject({
+    nextDoseAt: '2027-03-01T08:00:00.000Z',
+    leftOutToday: ['21:00'],
+  });
+});

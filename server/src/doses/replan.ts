@@ -1,16 +1,15 @@
 import { isInCourse } from '@companion/core/dose-days';
 import { askedUntil } from '@companion/core/dose-windows';
 import { earlierOf, laterOf, MINUTE, shifted } from '@companion/core/durations';
-import { MAX_TIMES_A_DAY, MISSED_AFTER_MIN } from '@companion/core/medications';
 
-import { predecessorsOf } from '../medications/lineage.ts';
 import { isOnHold, updateMedication } from '../medications/medication-rows.ts';
 import type { DoseRow, MedicationRow } from '../medications/tables.ts';
 import type { PlanChange } from '../plans/change-plan.ts';
 import { carrySkips } from './carry-skips.ts';
 import { firstSafeSlot } from './edit-rules.ts';
 import { generateDoses, horizonAt } from './generate-doses.ts';
-import { byTime, lastSlotOf, type Slot } from './schedule.ts';
+import { keptDoses } from './kept-doses.ts';
+import type { Slot } from './schedule.ts';
 import { unansweredDoses, withdrawDoses } from './withdraw-doses.ts';
 
 /** Brings a locked medication's doses into line with it, after a change of any kind. */
@@ -60,26 +59,6 @@ function deleteFutureDoses({ db, now }: PlanChange, medication: MedicationRow) {
     .where('status', '!=', 'taken')
     .returningAll()
     .execute();
-}
-
-async function keptDoses({ db, now }: PlanChange, medication: MedicationRow): Promise<Slot[]> {
-  const predecessors = await predecessorsOf(db, medication);
-  const ids = [medication, ...predecessors].map(({ id }) => id);
-  const latest = await db
-    .selectFrom('doses')
-    .select(['localDate', 'localTime', 'scheduledAt'])
-    .where('medicationId', 'in', ids)
-    .where((eb) => eb('scheduledAt', '<=', now).or('status', '=', 'taken'))
-    // A phone with a wrong date may have confirmed next week's, which mustn't cancel this week's.
-    .where('scheduledAt', '<=', shifted(now, MISSED_AFTER_MIN.most * MINUTE))
-    .orderBy('scheduledAt', 'desc')
-    .limit(2 * MAX_TIMES_A_DAY)
-    .execute();
-
-  const handsOver = predecessors.find(
-    ({ id, deletedAt }) => id === medication.continuesId && !deletedAt,
-  );
-  return latest.concat((handsOver && lastSlotOf(handsOver)) ?? []).sort(byTime);
 }
 
 /** Now, except that resuming brings back the withdrawn doses whose deadline is still ahead. */

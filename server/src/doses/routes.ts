@@ -1,4 +1,10 @@
-import { confirmationSchema, type Dose, doseSchema, skipSchema } from '@companion/core/doses';
+import {
+  confirmationSchema,
+  type Dose,
+  doseSchema,
+  skipSchema,
+  undoSchema,
+} from '@companion/core/doses';
 import { byId, byRelativeAndDates } from '@companion/core/fields';
 
 import { callerOf, caregiverOf, reachRelative } from '../access.ts';
@@ -82,10 +88,16 @@ export function doseRoutes(app: App, services: Services): void {
     '/doses/:id/undo',
     {
       config: { access: 'consenting' },
-      schema: { summary: 'Take back a wrong "taken" or a skip', params: byId },
+      schema: {
+        summary: 'Take back a wrong "taken" or a skip',
+        params: byId,
+        body: undoSchema.nullish(),
+      },
     },
     async (request, reply) => {
-      await answerDose(services, caregiverOf(request), request.params.id, undo);
+      const { params, body } = request;
+      const caregiver = caregiverOf(request);
+      await answerDose(services, caregiver, params.id, (dose) => undo(dose, body?.confirmedAt));
       return reply.status(204).send();
     },
   );

@@ -127,3 +127,13 @@ test('a tap on a medication that was deleted and added again replaces the new do
 
   expect(await linesOn(family, '2027-03-01')).toEqual(['2027-03-01 08:00 taken']);
 });
+
+test('a tap on the old time replaces an earlier new one on a day that began late', async () => {
+  const family = await familyWithDoseAt('2027-03-01T20:00:00Z', { times: ['08:00', '20:00'] });
+  await editMedication(family, { times: ['08:00', '19:30'] });
+  await family.clock.advanceTo('2027-03-01T20:05:00Z');
+
+  await family.relativePhone.confirm(family.dose, '2027-03-01T20:00:00Z');
+
+  expect(await linesOn(family, '2027-03-01')).toEqual(['2027-03-01 20:00 taken']);
+});

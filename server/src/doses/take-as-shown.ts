@@ -1,7 +1,7 @@
 import { deadlineOf } from '@companion/core/dose-windows';
 import { type ShownDose, shownDoseSchema } from '@companion/core/doses';
 
-import { successorsOf } from '../medications/lineage.ts';
+import { heirsOf } from '../medications/lineage.ts';
 import { lockMedication } from '../medications/medication-rows.ts';
 import type { MedicationRow } from '../medications/tables.ts';
 import type { PlanChange } from '../plans/change-plan.ts';
@@ -29,7 +29,7 @@ export async function takeAsShown(change: PlanChange, tap: Tap): Promise<Noticed
     throw new Refusal(400, 'outside_dose_window', message, { field: 'confirmedAt' });
   }
 
-  for (const { id } of [medication, ...(await successorsOf(change.db, medication))]) {
+  for (const id of [medication.id, ...(await heirsOf(change.db, medication, taken.localDate))]) {
     const affected = await lockMedication(change, id, { evenDeleted: true });
     if (planned?.scheduledAt !== taken.scheduledAt) await dropDouble(change.db, affected, taken);
     await replan(change, affected);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { medicationsOf } from '../../test/doses.ts';
+import { editMedication, linesOn, medicationsOf } from '../../test/doses.ts';
 import { familyWithDoseAt } from '../../test/fixtures.ts';
 
 const NINE = '2027-03-01T09:00:00Z';
@@ -75,4 +75,41 @@ test("a continuation's first dose keeps its distance from the old one's last", a
   expect(await continueWith(family, { times: ['00:30'] })).toMatchObject({
     nextDoseAt: '2027-03-03T00:30:00.000Z',
   });
+});
+
+test("moving the old step's last dose keeps the next step at its distance", async () => {
+  const family = await familyWithDoseAt(NINE);
+  await continueWith(family, { times: ['06:00'] });
+
+  await editMedication(family, { times: ['23:30'] });
+
+  expect(await linesOn(family, '2027-03-01', '2027-03-02')).toEqual(['2027-03-01 23:30 pending']);
+});
+
+test.each(['2027-03-02', null])(
+  "a step can't end on %s, after the next starts",
+  async (endDate) => {
+    const family = await familyWithDoseAt(NINE);
+    await continueWith(family);
+
+    await expect(editMedication(family, { endDate })).rejects.toThrow(/steps_overlap.*endDate/);
+  },
+);
+
+test("a step can't start before the last one has ended", async () => {
+  const family = await familyWithDoseAt(NINE);
+  const next = await continueWith(family, { startDate: '2027-03-05' });
+
+  await expect(
+    family.caregiver.put(`/medications/${next.id}`, { ...next, startDate: '2027-03-04' }),
+  ).rejects.toThrow(/steps_overlap.*startDate/);
+});
+
+test('a step can run on once the next is deleted', async () => {
+  const family = await familyWithDoseAt(NINE);
+  await family.caregiver.delete(`/medications/${(await continueWith(family)).id}`);
+
+  await editMedication(family, { endDate: null });
+
+  expect(await family.dosesOn('2027-03-02')).toMatchObject([{ doseText: '850 mg' }]);
 });

@@ -1,11 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { localDateOf } from '@companion/core/calendar';
 import { type MedicationInput, prescriptionSchema } from '@companion/core/medications';
 
 import { replan } from '../doses/replan.ts';
 import type { PlanChange } from '../plans/change-plan.ts';
 import { Refusal } from '../refusal.ts';
-import { retimed, updateMedication } from './medication-rows.ts';
+import { checkStepsApart, heirsOf } from './lineage.ts';
+import { lockMedication, retimed, updateMedication } from './medication-rows.ts';
 import { recordChange } from './record-change.ts';
 import type { MedicationRow } from './tables.ts';
 
@@ -25,6 +27,7 @@ export async function editMedication(
     if (isRepeat) return medication;
     throw changedMeanwhile();
   }
+  await checkStepsApart(change.db, { ...medication, ...edits });
   if (stockCount === undefined) return changeMedication(change, medication, edits);
 
   await change.db.deleteFrom('notices').where('medicationId', '=', medication.id).execute();
@@ -45,6 +48,9 @@ export async function changeMedication(
   });
   await recordChange(change, was, is);
   await replan(change, is);
+  for (const id of await heirsOf(change.db, is, localDateOf(change.now, is.timeZone))) {
+    await replan(change, await lockMedication(change, id, { evenDeleted: true }));
+  }
   return is;
 }
 

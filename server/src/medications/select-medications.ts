@@ -21,10 +21,11 @@ const lastTakenAt = sql<string | null>`(
   order by scheduled_at desc limit 1
 )`;
 
-function firstPendingFrom(instant: string) {
+/** It may be due already: the relative is asked for it until its deadline. */
+function firstPending(now: string) {
   return sql<string | null>`coalesce((
     select min(scheduled_at) filter (where status = 'pending') from doses
-    where medication_id = medications.id and scheduled_at >= ${instant}
+    where medication_id = medications.id and scheduled_at >= ${shifted(now, -DAY)}
   ), generate_from)`;
 }
 
@@ -32,14 +33,11 @@ export function selectStocked(db: Database, now: string) {
   return db
     .selectFrom('medications')
     .selectAll()
-    .select([stockLeft.as('stockLeft'), firstPendingFrom(shifted(now, -DAY)).as('nextUseAt')]);
+    .select([stockLeft.as('stockLeft'), firstPending(now).as('nextDoseAt')]);
 }
 
 function selectDescribed(db: Database, now: string) {
-  return selectStocked(db, now).select([
-    lastTakenAt.as('lastTakenAt'),
-    firstPendingFrom(now).as('nextDoseAt'),
-  ]);
+  return selectStocked(db, now).select(lastTakenAt.as('lastTakenAt'));
 }
 
 export async function listMedications(

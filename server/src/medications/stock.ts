@@ -11,16 +11,16 @@ export interface Stocked extends Schedule {
   unitsPerDose: number;
   stockLeft: number | null;
   /** The first dose that has yet to come out of the stock. */
-  nextUseAt: string | null;
+  nextDoseAt: string | null;
 }
 
 /** The time of the first dose that the stock won't cover, if every dose is taken. */
 export function runsOutAt(medication: Stocked): string | null {
-  const { stockLeft, nextUseAt, unitsPerDose, times, timeZone } = medication;
-  if (stockLeft === null || nextUseAt === null) return null;
+  const { stockLeft, nextDoseAt, unitsPerDose, times, timeZone } = medication;
+  if (stockLeft === null || nextDoseAt === null) return null;
 
-  const firstDay = localDateOf(nextUseAt, timeZone);
-  const behind = slotsOn(medication, firstDay).filter((slot) => slot.scheduledAt < nextUseAt);
+  const firstDay = localDateOf(nextDoseAt, timeZone);
+  const behind = slotsOn(medication, firstDay).filter((slot) => slot.scheduledAt < nextDoseAt);
   const covered = behind.length + Math.floor(Number((stockLeft / unitsPerDose).toFixed(6)));
   const wholeDays = Math.floor(covered / times.length);
   if (wholeDays > DOSE_DAYS_COUNTED || times.length === 0) return null;
