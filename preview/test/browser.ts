@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { chromium, type Browser, type Page } from 'playwright-core';
+import { chromium, type Browser, type BrowserContextOptions, type Page } from 'playwright-core';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export const FIRST_BUNDLE_MS = 600_000;
@@ -36,7 +36,7 @@ export async function openPhone(
   options: PhoneOptions = {},
 ): Promise<Page> {
   const { width = 390, height = 844, language = 'en', timeZone = 'Europe/Madrid' } = options;
-  const page = await browser.newPage({
+  const page = await newPreviewPage(browser, {
     viewport: { width, height },
     deviceScaleFactor: 2,
     colorScheme: options.colorScheme,
@@ -51,12 +51,13 @@ export async function openPhone(
   if (options.token) url.searchParams.set('token', options.token);
   if (options.deviceToken) url.searchParams.set('deviceToken', options.deviceToken);
   if (options.api) url.searchParams.set('api', options.api);
-  await visit(page, url.href);
+  await page.goto(url.href, { timeout: FIRST_BUNDLE_MS });
   return page;
 }
 
-export async function visit(page: Page, url: string): Promise<void> {
+export async function newPreviewPage(browser: Browser, options: BrowserContextOptions) {
+  const page = await browser.newPage(options);
   // Metro's sockets lead nowhere, so that saving a file doesn't reload the page under a test.
   await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
-  await page.goto(url, { timeout: FIRST_BUNDLE_MS });
+  return page;
 }

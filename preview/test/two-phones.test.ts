@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { familyWithDoseAt, newServer } from '../../server/test/fixtures.ts';
-import { FIRST_BUNDLE_MS, launchChromium, visit } from './browser.ts';
+import { FIRST_BUNDLE_MS, launchChromium, newPreviewPage } from './browser.ts';
 import { startPreview } from './preview-server.ts';
 
 vi.setConfig({ testTimeout: FIRST_BUNDLE_MS + 5 * MINUTE, hookTimeout: 5 * MINUTE });
@@ -23,14 +23,18 @@ afterAll(async () => {
 
 /** The preview's front page, with both phones on the server's clock. */
 async function openBothPhones(server, sessions = {}) {
-  const page = await browser.newPage({ viewport: { width: 1280, height: 920 }, timezoneId: 'UTC' });
+  const page = await newPreviewPage(browser, {
+    viewport: { width: 1280, height: 920 },
+    timezoneId: 'UTC',
+  });
   onTestFinished(() => page.close());
   page.setDefaultTimeout(2 * MINUTE);
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.message));
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
   await page.clock.setFixedTime(server.clock.now());
-  await visit(page, `${preview.url}/?${new URLSearchParams({ api: server.url, ...sessions })}`);
+  const query = new URLSearchParams({ api: server.url, ...sessions });
+  await page.goto(`${preview.url}/?${query}`, { timeout: FIRST_BUNDLE_MS });
 
   const lucia = phoneIn(page.getByTitle("The caregiver's phone").contentFrame());
   const carmen = phoneIn(page.getByTitle("The relative's phone").contentFrame());

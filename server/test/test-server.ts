@@ -20,7 +20,7 @@ export const START = '2027-03-01T06:00:00.000Z';
 export async function startTestServer(options = {}) {
   const { beside, settings } = options;
   const { pushSender = createRecordingPushSender(), mailer = createRecordingMailer() } = options;
-  const database = beside?.database ?? (await createTestDatabase());
+  const database = beside?.database ?? options.database ?? (await createTestDatabase());
   const config = parseConfig({ ...DEV_SETTINGS, DATABASE_URL: database.url, ...settings });
   const logs = [];
   const log = createLog(config, { write: (line) => logs.push(line) });

@@ -27,7 +27,8 @@ export async function addSampleFamily(config: Config, now: string, timeZone: str
     await addAppointments(people, span.today);
     await reportPhone(people, now);
 
-    // They would have seen these as they came.
+    // They would have seen each notice as it came, down to this minute's about a refill.
+    await server.advanceTo(now);
     await server.services.db.deleteFrom('notices').where('relativeId', '=', relativeId).execute();
     return { relativeId, tokens };
   } finally {

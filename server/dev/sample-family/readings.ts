@@ -15,7 +15,7 @@ export async function addReadings(people: People, { firstDay, now }: Span): Prom
 
   for (let day = 0; day <= DAYS_OF_HISTORY; day += 2) {
     await add(carmen, day, '07:50', glucose('fasting', 114 + wobble(day, 12)));
-    await add(carmen, day, '10:05', bloodPressure(day));
+    await add(carmen, day, '07:45', bloodPressure(day));
     if (day % 12 === 2) await add(pablo, day, '16:10', glucose('afterMeal', 156 + wobble(day, 14)));
   }
   await lucia('PUT', '/reading-prompts', { relativeId, glucose: [], bloodPressure: ['10:00'] });
