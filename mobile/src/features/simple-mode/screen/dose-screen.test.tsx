@@ -91,6 +91,26 @@ test('a clock that is half a day behind gets no dose, and says so', async () => 
   expect(phone.queryByRole('button')).toBeNull();
 });
 
+test("a clock that is a day ahead isn't offered tomorrow's dose", async () => {
+  const { phone } = await openScreenAt('09:05');
+
+  await act(() => phone.services.clock.moveTo(at('09:05', 2)));
+
+  expect(await phone.findByText('The time on this phone is wrong.')).toBeOnTheScreen();
+  expect(phone.queryByRole('button')).toBeNull();
+});
+
+test('a clock that was ahead gets its dose once it is put right, even offline', async () => {
+  const { phone } = await openScreenAt('09:05');
+  await act(() => phone.services.clock.moveTo(at('09:05', 2)));
+  await phone.findByText('The time on this phone is wrong.');
+  await phone.goOffline();
+
+  await act(() => phone.services.clock.moveTo(at('09:10')));
+
+  expect(await phone.findByRole('button', { name: 'I took it' })).toBeOnTheScreen();
+});
+
 test('a phone with no plan yet says that it needs the internet, and goes on once it has it', async () => {
   const prepare = ({ network }) => network.goOffline();
   const phone = await openRelativePhone(await newFamily(), { prepare });

@@ -14,14 +14,14 @@ import { Header } from './header';
 import { MessageView } from './message-view';
 import { PlanView } from './plan-view';
 
-/** A clock that is further behind the server's would offer doses at the wrong time of day. */
+/** A clock that is further from the server's would offer doses at the wrong time of day. */
 const CLOCK_LEEWAY = 3 * HOUR;
 
 /** The whole app, on the relative's phone. */
 export function DoseScreen() {
   const { t } = useLingui();
   const { clock, crashReports } = useServices();
-  const { phone, plan, isOutOfReach } = useLinkedPhone();
+  const { phone, plan, isOutOfReach, clockAheadBy = 0 } = useLinkedPhone();
   const [isUnlinking, setUnlinking] = useState(false);
   // The tick only redraws: a background sync can bring a plan hours after the last one.
   useNow();
@@ -49,7 +49,7 @@ export function DoseScreen() {
       <MessageView {...call} text={t`This phone needs the internet to know your medicines.`} />
     );
   }
-  if (timeBetween(now, plan.madeAt) > CLOCK_LEEWAY) {
+  if (clockAheadBy > CLOCK_LEEWAY || timeBetween(now, plan.madeAt) > CLOCK_LEEWAY) {
     return <MessageView {...call} text={t`The time on this phone is wrong.`} />;
   }
   return <PlanView phone={phone} scene={{ plan, now, header }} />;

@@ -9,10 +9,14 @@ import { readCopy, savePlan, type PhoneCopy } from './phone-copy';
 /** Even an unchanged plan is fetched this often, so that it keeps reaching 30 days ahead. */
 const RENEWED_AFTER = HOUR;
 
-export async function fetchPlan(api: Api, { database, clock }: Services): Promise<void> {
-  const heldVersion = versionWorthKeeping(await readCopy(database), clock.now());
+/** Gives how far this phone's clock is ahead of the server's, if a new plan shows it. */
+export async function fetchPlan(api: Api, { database, clock }: Services): Promise<number> {
+  const askedAt = clock.now();
+  const heldVersion = versionWorthKeeping(await readCopy(database), askedAt);
   const plan = await api.get('/phone/plan', planSchema.optional(), { heldVersion });
-  if (plan) await savePlan(database, plan);
+  if (!plan) return 0;
+  await savePlan(database, plan);
+  return timeBetween(plan.madeAt, askedAt);
 }
 
 function versionWorthKeeping({ plan, outbox }: PhoneCopy, now: Date): number | undefined {

@@ -1,5 +1,6 @@
 import { answer, syncedPhone } from '../test/headless-phone';
 import { at } from '../test/plans';
+import { queue } from './outbox';
 
 const families = () => globalThis.outsideJest.importFromServer('test/families.ts');
 
@@ -118,4 +119,18 @@ test('once health data is deleted, the phone drops its copies and stays linked',
   expect(await phone.outbox()).toEqual([]);
   expect(reminders.scheduled).toEqual([]);
   expect(phone.services.secureStore.values.size).toBe(1);
+});
+
+test("a reading left waiting when consent is withdrawn doesn't keep the old plan ringing", async () => {
+  const { phone, reminders, caregiver, relative } = await syncedPhone();
+  const { PASSWORD: password } = await families();
+  const takenAt = at('06:00');
+  const reading = { relativeId: relative.id, type: 'glucose', glucoseMgDl: 112, takenAt };
+  await queue(phone.services.database, { kind: 'reading', promptId: 'glucose', reading }, takenAt);
+  await caregiver.put('/consent', { healthDataGranted: false, textVersion: 1, password });
+
+  await phone.sync();
+
+  expect(reminders.scheduled).toHaveLength(0);
+  expect(await phone.outbox()).toEqual([]);
 });

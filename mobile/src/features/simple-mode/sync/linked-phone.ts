@@ -47,14 +47,14 @@ function createLinkedPhone(services: Services) {
   async function exchange(api: Api) {
     try {
       await sendOutbox(api, database);
-      await fetchPlan(api, services);
+      state.change({ clockAheadBy: await fetchPlan(api, services) });
       await showPlan();
       await sendReport(api, services, { ...(await rebuildReminders()), pushToken });
       state.change({ isOutOfReach: false });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       isRevoked ||= hasCode(error, 'device_revoked');
-      state.change({ isOutOfReach: !isRevoked });
+      state.change({ isOutOfReach: !isRevoked, clockAheadBy: 0 });
       await rebuildReminders();
     }
   }

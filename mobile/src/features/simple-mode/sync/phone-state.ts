@@ -9,6 +9,8 @@ export interface PhoneState {
   /** With the outbox laid over it. Undefined until it has been read, and null if there is none. */
   plan?: Plan | null;
   isOutOfReach?: boolean;
+  /** Known only while in reach: offline, a clock that is ahead looks like time passing. */
+  clockAheadBy?: number;
   isWiped?: boolean;
 }
 

@@ -8,7 +8,7 @@ import { readOutbox, setState, type Entry, type EntryState } from './outbox';
 
 /** A Wi-Fi sign-in page can answer 200 too, so only a record proves that an entry arrived. */
 const savedRecord = z.object({ id: z.string() });
-const ABOUT_THE_ENTRY = [400, 404, 409, 413];
+const ABOUT_THE_ENTRY = [400, 403, 404, 409, 413];
 
 /** Rejects when the server is out of reach. Trouble with one entry never holds up the rest. */
 export async function sendOutbox(api: Api, sql: Sql): Promise<void> {
