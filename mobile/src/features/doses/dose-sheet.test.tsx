@@ -107,6 +107,25 @@ test('a skip is undone', async () => {
   expect(await phone.findByRole('button', { name: /Metformin.*Pending/ })).toBeOnTheScreen();
 });
 
+test('"Undo the skip" leaves alone a tap that gets there first', async () => {
+  const family = await familyWithDueDose();
+  await family.caregiver.post(`/doses/${family.dose.id}/skip`, { reason: 'Fasting' });
+  const phone = await openDose(family);
+  const { server } = phone.services;
+  const { fetch } = server;
+  const undoAnswered = Promise.withResolvers();
+  server.fetch = (url, request) => {
+    if (!url.endsWith('/undo')) return fetch(url, request);
+    const tapped = family.relativePhone.confirm(family.dose, '2027-03-01T09:05:00Z');
+    return tapped.then(() => fetch(url, request)).finally(undoAnswered.resolve);
+  };
+
+  await phone.press('Undo the skip');
+
+  await undoAnswered.promise;
+  expect(await family.dosesOn('2027-03-01')).toMatchObject([{ status: 'taken' }]);
+});
+
 test('offline, a skip fails aloud and keeps its reason', async () => {
   const phone = await openDose(await familyWithDueDose());
   await phone.press('Skip this dose');

@@ -68,10 +68,12 @@ export function useSkipDose({ id }: Dose) {
   );
 }
 
-/** Never repeated unasked: the relative may have confirmed the dose again by then. */
+/** It says which answer it means, since the relative may have confirmed the dose meanwhile. */
 export function useUndoDose(onUndone: () => void) {
   const api = useApi();
-  return usePlanChange(({ id }: Dose) => api.post(`/doses/${id}/undo`, noAnswer).then(onUndone));
+  return usePlanChange(({ id, confirmedAt }: Dose) =>
+    api.post(`/doses/${id}/undo`, noAnswer, { confirmedAt }).then(onUndone),
+  );
 }
 
 export function useLogAsNeeded(medicationId: string) {

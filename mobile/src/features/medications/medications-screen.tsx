@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Fragment } from 'react';
 
 import { HealthGate } from '@/features/navigation/health-gate';
+import { PhoneWatch } from '@/features/phone-watch/phone-watch';
 import { useRelative } from '@/features/relatives/current-relative';
 import { RelativeSwitch } from '@/features/relatives/relative-switch';
 import { useZoneHint } from '@/features/relatives/use-zone-hint';
@@ -81,6 +82,7 @@ function Medications() {
         renderRow: (ended) => <MedicationRow medication={ended} stage="ended" now={now} />,
       }}
     >
+      <PhoneWatch only="old_plan" />
       <HoldBanner />
       <Loaded query={query}>{(all) => (all.length > 0 ? current : <NoMedications />)}</Loaded>
     </TabScreen>

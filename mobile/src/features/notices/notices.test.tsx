@@ -55,6 +55,21 @@ test("another relative's missed dose waits on Today, and leads to their day", as
   expect(await phone.findByText('Enalapril')).toBeOnTheScreen();
 });
 
+test('a miss that came while another tab was open still waits on Today two days later', async () => {
+  const family = await newFamily();
+  await family.addMedication({ weekdays: [1] });
+  const phone = await openCaregiverPhone(family);
+  await phone.findByText('Nothing due yet');
+  await phone.press(/^Medications/);
+  await moveClocks(family.server, '2027-03-01T10:01:00Z');
+  await phone.findByText("Missed: Carmen's 09:00 dose");
+  await moveClocks(family.server, '2027-03-03T10:01:00Z');
+
+  await phone.press(/^Today/);
+
+  expect(await phone.findByRole('button', { name: /^View: Missed: Carmen/ })).toBeOnTheScreen();
+});
+
 test('in Spanish, dismissing an alert acknowledges it', async () => {
   const family = await familyWhereLuisMissed();
   await family.caregiver.put('/push-registration', { language: 'es' });

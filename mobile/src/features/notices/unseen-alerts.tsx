@@ -2,6 +2,7 @@ import { DAY, timeBetween } from '@companion/core/durations';
 import type { Notice } from '@companion/core/notices';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useRelative } from '@/features/relatives/current-relative';
@@ -18,11 +19,12 @@ export function UnseenAlerts() {
   const now = useNow();
   const notices = useNotices().data;
   const acknowledge = useAcknowledge();
+  const isInView = useIsFocused();
 
   useEffect(() => {
     const evident = notices?.filter((one) => isAlert(one) && isOnToday(one, relative.id, now));
-    if (evident?.length) acknowledge(evident);
-  }, [acknowledge, notices, relative.id, now]);
+    if (isInView && evident?.length) acknowledge(evident);
+  }, [acknowledge, isInView, notices, relative.id, now]);
 
   const unseen = notices?.filter((one) => isAlert(one) && !isOnToday(one, relative.id, now));
   return unseen?.map((notice) => {

@@ -14,7 +14,7 @@ import { concernTexts } from './concern-texts';
 import { usePhoneStatus } from './queries';
 
 /** Says what may keep the relative's phone from ringing. When all is well it shows nothing. */
-export function PhoneWatch() {
+export function PhoneWatch({ only }: { only?: PhoneConcern }) {
   const { t } = useLingui();
   const relative = useRelative();
   const format = useFormat(relative.timeZone);
@@ -28,7 +28,8 @@ export function PhoneWatch() {
     city: format.city(),
   });
 
-  return status.concerns.map((concern, place) => (
+  const concerns = status.concerns.filter((concern) => !only || concern === only);
+  return concerns.map((concern, place) => (
     <Banner
       key={concern}
       tone={concern === 'not_linked' ? 'brand' : 'warning'}

@@ -10,6 +10,7 @@ import { FormScreen } from '@/ui/form-screen';
 import { DeleteMedication } from './delete-medication';
 import { FollowUpRows } from './follow-up-rows';
 import { MedicationFields } from './medication-fields';
+import { OtherSteps } from './other-steps';
 import { useEditForm } from './use-edit-form';
 import { useLeave } from './use-leave';
 import { useSaySaved } from './use-say-saved';
@@ -46,6 +47,7 @@ function EditForm({ title, medication }: { title: string; medication: Medication
 
   const footer = (
     <>
+      <OtherSteps step={opened} />
       <Button
         variant="secondary"
         icon={paused ? Play : Pause}

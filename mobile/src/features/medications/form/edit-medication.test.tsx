@@ -32,6 +32,17 @@ test('a paused medication is listed as paused', async () => {
   expect(await phone.findByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
 });
 
+test("after a pause, the list says that the relative's phone still has the old plan", async () => {
+  const { phone } = await editing();
+
+  await phone.press('Pause');
+
+  await phone.findByRole('heading', { name: 'Paused' });
+  expect(
+    await phone.findByText("Carmen's phone doesn't have the latest change yet"),
+  ).toBeOnTheScreen();
+});
+
 test('pausing also saves what was typed', async () => {
   const { phone } = await editing();
   await phone.type('Dose', '500 mg');

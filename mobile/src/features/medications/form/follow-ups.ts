@@ -1,6 +1,5 @@
-import { addDays, instantOf, localDateOf } from '@companion/core/calendar';
+import { addDays } from '@companion/core/calendar';
 import { doseDaysFrom } from '@companion/core/dose-days';
-import { opensAt } from '@companion/core/dose-windows';
 import { laterOf } from '@companion/core/durations';
 import { EVERY_WEEKDAY, type Medication } from '@companion/core/medications';
 
@@ -27,33 +26,14 @@ export function hasOtherDays(values: Pick<MedicationValues, 'frequency' | 'every
   return values.frequency === 'weekdays' || isEveryOtherDay;
 }
 
-export function otherDaysOf(
-  first: Medication,
-  now: Date,
-  timeZone: string,
-): Partial<MedicationValues> {
-  const today = localDateOf(now, timeZone);
-  const firstFreeDay = wasTakenEarly(first, now, timeZone) ? addDays(today, 1) : today;
-  const earliest = laterOf(firstFreeDay, first.startDate);
+export function otherDaysOf(first: Medication, today: string): Partial<MedicationValues> {
+  const earliest = laterOf(today, first.startDate);
   if (first.everyNDays === 2) {
     const daysInBetween = { ...first, startDate: addDays(first.startDate, 1) };
     return { ...ANOTHER_DOSE, startDate: doseDayFrom(daysInBetween, earliest) };
   }
   const weekdays = EVERY_WEEKDAY.filter((weekday) => !first.weekdays.includes(weekday));
   return { ...ANOTHER_DOSE, startDate: earliest, weekdays };
-}
-
-/** When a daily medication is split in two, the new one would ask again for a dose taken early. */
-function wasTakenEarly(
-  { times, missedAfterMin, lastTakenAt }: Medication,
-  now: Date,
-  timeZone: string,
-) {
-  if (!lastTakenAt) return false;
-  return times
-    .map((time) => instantOf(localDateOf(now, timeZone), time, timeZone))
-    .filter((scheduledAt) => scheduledAt >= now.toISOString())
-    .some((scheduledAt) => opensAt({ scheduledAt, missedAfterMin }) <= lastTakenAt);
 }
 
 function doseDayFrom(medication: Medication, date: string): string {

@@ -6,7 +6,6 @@ import { useRelative } from '@/features/relatives/current-relative';
 import { useToday } from '@/features/relatives/use-today';
 import { Banner } from '@/ui/banner';
 import { useFormat } from '@/ui/use-format';
-import { useNow } from '@/ui/use-now';
 
 import { scheduleInWords } from '../schedule-in-words';
 import { continuationOf, otherDaysOf } from './follow-ups';
@@ -59,9 +58,8 @@ function Continuation({ title, old }: { title: string; old: Medication }) {
 
 function OtherDays({ title, first }: { title: string; first: Medication }) {
   const { t, i18n } = useLingui();
-  const { timeZone } = useRelative();
-  const format = useFormat(timeZone);
-  const draft = { ...valuesOf(first, format), ...otherDaysOf(first, useNow(), timeZone) };
+  const format = useFormat(useRelative().timeZone);
+  const draft = { ...valuesOf(first, format), ...otherDaysOf(first, useToday()) };
   const { name, doseText } = first;
   const schedule = scheduleInWords(first, i18n, format);
 
