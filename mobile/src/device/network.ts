@@ -4,6 +4,7 @@ import type { Subscribe } from './subscription';
 
 export interface Network {
   isOnline: () => Promise<boolean>;
+  /** Fires on moving to another kind of network too, since open connections don't survive that. */
   onChange: Subscribe<boolean>;
 }
 
@@ -13,10 +14,20 @@ const isOnline = (state: NetworkState) => state.isConnected !== false;
 export const network: Network = {
   isOnline: async () => isOnline(await getNetworkStateAsync()),
   onChange: (listener) => {
-    const subscription = addNetworkStateListener((state) => listener(isOnline(state)));
+    let lastHeard: string | undefined;
+
+    // Android announces the same network again whenever its signal or speed varies.
+    function hear(state: NetworkState) {
+      const heard = [state.type, state.isConnected, state.isInternetReachable].join();
+      if (heard === lastHeard) return;
+      lastHeard = heard;
+      listener(isOnline(state));
+    }
+
+    const subscription = addNetworkStateListener(hear);
     // A suspended app can miss a change.
     const stopWatching = appState.onChange((inForeground) => {
-      if (inForeground) void network.isOnline().then(listener);
+      if (inForeground) void getNetworkStateAsync().then(hear);
     });
     return () => {
       subscription.remove();
