@@ -79,6 +79,17 @@ test('an app in the background holds no connection', () => {
   expect(sockets).toHaveLength(1);
 });
 
+test('a socket that opens after it was given up is closed, unused', () => {
+  const { sockets, appState } = connect();
+  appState.goToBackground();
+  sockets[0].close.mockClear();
+
+  sockets[0].onopen();
+
+  expect(sockets[0].close).toHaveBeenCalled();
+  expect(sockets[0].send).not.toHaveBeenCalled();
+});
+
 test('once stopped it never reconnects', () => {
   const { sockets, network, stop } = connect();
 

@@ -43,7 +43,11 @@ export function keepConnected(
     current = socket;
     reconnectIn(DEAD_AFTER);
 
-    socket.onopen = () => socket.send(JSON.stringify({ token, changes: true }));
+    socket.onopen = () => {
+      // Android ignores `close` while a socket is still connecting.
+      if (socket !== current) return socket.close();
+      socket.send(JSON.stringify({ token, changes: true }));
+    };
     socket.onmessage = ({ data }) => {
       if (socket !== current) return;
       wait = FIRST_WAIT;
