@@ -14,7 +14,7 @@ import { isAlert, useAcknowledge, useNotices } from './queries';
 import { useOpenAlert } from './use-open-alert';
 
 /** The alerts that Today wouldn't otherwise show, such as an older day's or another relative's. */
-export function UnseenAlerts() {
+export function UnseenAlerts({ folded }: { folded: boolean }) {
   const relative = useRelative();
   const now = useNow();
   const notices = useNotices().data;
@@ -29,7 +29,11 @@ export function UnseenAlerts() {
   const unseen = notices?.filter((one) => isAlert(one) && !isOnToday(one, relative.id, now));
   return unseen?.map((notice) => {
     const alike = unseen.filter((other) => areAlike(notice, other));
-    return notice === alike.at(-1) && <Alert key={notice.id} latest={notice} alike={alike} />;
+    return (
+      notice === alike.at(-1) && (
+        <Alert key={notice.id} latest={notice} alike={alike} folded={folded} />
+      )
+    );
   });
 }
 
@@ -43,7 +47,7 @@ function areAlike(one: Notice, other: Notice): boolean {
   return one.data.relativeId === other.data.relativeId && one.data.type === other.data.type;
 }
 
-function Alert({ latest, alike }: { latest: Notice; alike: Notice[] }) {
+function Alert({ latest, alike, folded }: { latest: Notice; alike: Notice[]; folded: boolean }) {
   const { t } = useLingui();
   const acknowledge = useAcknowledge();
   const openAlert = useOpenAlert();
@@ -59,6 +63,7 @@ function Alert({ latest, alike }: { latest: Notice; alike: Notice[] }) {
   return (
     <Banner
       tone={data.type === 'dose_missed' ? 'danger' : 'warning'}
+      folded={folded && data.type !== 'taken_off_plan'}
       title={title}
       text={others > 0 ? `${body} ${more}` : body}
     >

@@ -13,8 +13,13 @@ import { useNow } from '@/ui/use-now';
 import { concernTexts } from './concern-texts';
 import { usePhoneStatus } from './queries';
 
+interface Props {
+  only?: PhoneConcern;
+  folded?: boolean;
+}
+
 /** Says what may keep the relative's phone from ringing. When all is well it shows nothing. */
-export function PhoneWatch({ only }: { only?: PhoneConcern }) {
+export function PhoneWatch({ only, folded = false }: Props) {
   const { t } = useLingui();
   const relative = useRelative();
   const format = useFormat(relative.timeZone);
@@ -34,6 +39,7 @@ export function PhoneWatch({ only }: { only?: PhoneConcern }) {
       key={concern}
       tone={concern === 'not_linked' ? 'brand' : 'warning'}
       icon={Smartphone}
+      folded={folded || place > 0}
       title={t(texts[concern].title)}
       text={t(texts[concern].advice)}
     >
