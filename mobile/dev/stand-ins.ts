@@ -3,6 +3,7 @@ import type { Server } from '../src/device/server';
 import type { Services } from '../src/device/services';
 import type { Database } from '../src/device/sql';
 import { createAppState } from './app-state';
+import { createBackButton } from './back-button';
 import { createBackgroundSync } from './background-sync';
 import { createCalendar } from './calendar';
 import { createCamera } from './camera';
@@ -45,6 +46,7 @@ export function createStandIns(options: StandInOptions) {
 
   return {
     appState,
+    backButton: createBackButton(),
     backgroundSync: createBackgroundSync(),
     calendar: createCalendar(),
     camera: createCamera(),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { appState } from './app-state';
+import { backButton } from './back-button';
 import { backgroundSync } from './background-sync';
 import { calendar } from './calendar';
 import { camera } from './camera';
@@ -30,6 +31,7 @@ export function startPhoneServices(): Services {
 
   return {
     appState,
+    backButton,
     backgroundSync,
     calendar,
     camera,

@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType, type ReactNode } from 'react';
 import type { AppState } from './app-state';
+import type { BackButton } from './back-button';
 import type { BackgroundSync } from './background-sync';
 import type { Calendar } from './calendar';
 import type { Camera } from './camera';
@@ -24,6 +25,7 @@ import type { Database } from './sql';
 /** All that the app asks of the phone. Only types are imported here, so no native code loads. */
 export interface Services {
   appState: AppState;
+  backButton: BackButton;
   backgroundSync: BackgroundSync;
   calendar: Calendar;
   camera: Camera;

@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '@/device/services';
 import { Icon } from '@/ui/icon';
 import { MIN_TARGET, radius, space, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -26,6 +27,8 @@ interface Props {
 export function KeypadPage({ title, onBack, submit, problem, children }: Props) {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const { backButton } = useServices();
+  useEffect(() => backButton.onPress(onBack), [backButton, onBack]);
 
   const header = (
     <View style={styles.header}>
