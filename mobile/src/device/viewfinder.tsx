@@ -19,6 +19,8 @@ export default function Viewfinder({ ref, style, onReady, onError }: CameraViewP
       style={style}
       device="back"
       outputs={[photoOutput]}
+      // Held flat over a card, a phone can't tell which way is up.
+      orientationSource="interface"
       isActive={inForeground}
       enableNativeTapToFocusGesture
       onStarted={onReady}
