@@ -45,14 +45,18 @@ export async function openWorker({ config, log }: Pick<Parts, 'config' | 'log'>)
       gathering.set(name, setTimeout(() => void enqueue(name), GATHER_MS).unref());
     },
     async run(services, stopping) {
+      let wasInterrupted = false;
       while (!stopping.aborted) {
         try {
           // The jobs of a process that was killed.
           await queue.cleanup({ tasks: ['DELETE_PERMAFAILED_JOBS'] });
+          // The database is back, but another process may have yet to record what it sent.
+          if (wasInterrupted) await sleep(RESTART_AFTER);
           await enqueueUrgentJobs();
           await runUntilTrouble(services, { pgPool, logger }, stopping);
         } catch (error) {
           log.error({ err: error }, 'The jobs are interrupted');
+          wasInterrupted = true;
           await sleep(RESTART_AFTER);
         }
       }

@@ -1,6 +1,7 @@
 import { MAILED_CODE_DIGITS, MAILED_CODE_MINUTES } from '@companion/core/accounts';
 import { MINUTE, shifted } from '@companion/core/durations';
 
+import { insist } from '../database/insist.ts';
 import type { Services } from '../services.ts';
 import { keyedHash, randomCode } from '../tokens.ts';
 import { codeMail } from './code-mail.ts';
@@ -24,11 +25,7 @@ export async function sendMail(services: Services, stopping?: AbortSignal): Prom
       if (cause === 'outage') return;
       if (cause === 'recipientBusy') continue;
     }
-    await db
-      .updateTable('mailedCodes')
-      .set({ sendAt: null })
-      .where('id', '=', claimed.id)
-      .execute();
+    await insist(db.updateTable('mailedCodes').set({ sendAt: null }).where('id', '=', claimed.id));
   }
 }
 

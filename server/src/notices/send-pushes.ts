@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../database/database.ts';
+import { insist } from '../database/insist.ts';
 import { isAmong } from '../database/is-among.ts';
 import type { Services } from '../services.ts';
 import { dueMissedNotices, dueOtherNotices, isInNextBatch } from './due-notices.ts';
@@ -63,12 +64,13 @@ async function pushNotices(services: Services, due: RawBuilder<boolean>): Promis
   const tried = notices.map(({ id }) => id);
   const toRetry = planned.flatMap(({ push, noticeIds }) => (failed.has(push) ? noticeIds : []));
   const retryAt = nextTryAt('pushAttempts', clock.now());
-  await db
+  const recordTry = db
     .updateTable('notices')
     .set({
       pushDueAt: sql`case when ${isAmong('id', toRetry)} then ${retryAt} end`,
       pushAttempts: sql`push_attempts + 1`,
     })
     .where(isAmong('id', tried))
-    .execute();
+    .where('pushDueAt', '<=', clock.now());
+  await insist(recordTry);
 }

@@ -30,6 +30,7 @@ export async function startRelay(serviceUrl) {
 
   const relay = {
     url: Object.assign(new URL(serviceUrl), { host: `127.0.0.1:${server.address().port}` }).href,
+    nextConnection: () => once(server, 'connection'),
     /** Breaks every connection and refuses new ones, as a service that crashed does. */
     cut() {
       state = 'cut';

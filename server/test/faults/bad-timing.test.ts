@@ -23,6 +23,25 @@ test('a write is kept although an earlier "begin" timed out', async ({ deploymen
   expect((await deployment.sql.query('select text from notes')).rows).toEqual([{ text: 'kept' }]);
 });
 
+test("a push that goes out while PostgreSQL restarts isn't sent again", async ({ deployment }) => {
+  const { database, push } = deployment.relays;
+  const pushedDoses = () => deployment.expo.accepted.flat().map(({ data }) => data.doseId);
+  const [server] = await deployment.startTwoProcesses();
+  const { relativePhone, toTap } = await enrolFamily(server);
+  const [first, second] = toTap;
+  push.stall();
+  await Promise.all([push.nextConnection(), relativePhone.confirm(first, first.scheduledAt)]);
+
+  database.cut();
+  push.restore();
+  await sleep(3000);
+  database.restore();
+
+  await relativePhone.confirm(second, second.scheduledAt);
+  await expect.poll(pushedDoses, { timeout: 30_000 }).toContain(second.id);
+  expect(pushedDoses()).toEqual([first.id, second.id]);
+});
+
 test("a mail server that hangs doesn't hold up pushes", async ({ deployment }) => {
   deployment.relays.mail.stall();
   const server = await deployment.startProcess();
