@@ -2,11 +2,17 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { createInterface } from 'node:readline';
 
-import { comesUp, startExpo } from './processes.ts';
+import { comesUp, isFree, startExpo } from './processes.ts';
 
 const { PORT = '3000', METRO_PORT = '8081', PREVIEW_PORT = '8090' } = process.env;
 const localApiUrl = `http://localhost:${PORT}`;
 const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${lanAddress()}:${PORT}`;
+
+for (const [setting, port] of Object.entries({ PORT, METRO_PORT, PREVIEW_PORT })) {
+  if (await isFree(port)) continue;
+  console.error(`Can't listen on port ${port}. Stop what is using it, or set ${setting}.`);
+  process.exit(1);
+}
 
 const ending = new AbortController();
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => ending.abort());

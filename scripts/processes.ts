@@ -30,6 +30,17 @@ export async function comesUp(url: string, signal: AbortSignal): Promise<boolean
   return false;
 }
 
+export async function isFree(port: string): Promise<boolean> {
+  const probe = createServer();
+  try {
+    await once(probe.listen(Number(port)), 'listening');
+  } catch {
+    return false;
+  }
+  await once(probe.close(), 'close');
+  return true;
+}
+
 export async function freePort(): Promise<string> {
   const probe = createServer().listen(0, 'localhost');
   await once(probe, 'listening');
