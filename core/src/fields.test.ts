@@ -28,9 +28,22 @@ test.each(['', 'ten', '1e3', '0x10', '1,2,3'])('"%s" is not a number', (typed) =
   expect(problemWith(typedNumber, typed)).toBe('Enter a number.');
 });
 
-test('an instant with an offset is rewritten in UTC', () => {
-  expect(instant.parse('2027-03-01T09:05:00+01:00')).toBe('2027-03-01T08:05:00.000Z');
+test.each([
+  '2027-03-01T09:05:00+01:00',
+  '2027-03-01T09:05+01:00',
+  '2027-03-01T09:05:00.000000+0100',
+  '2027-03-01 03:05:00-05',
+  ' 2027-03-01t08:05z ',
+])('the instant "%s" is rewritten in UTC', (sent) => {
+  expect(instant.parse(sent)).toBe('2027-03-01T08:05:00.000Z');
 });
+
+test.each(['2027-03-01T09:05:00', '2027-03-01', '2027-02-30T09:05:00Z'])(
+  '"%s" is not an instant',
+  (sent) => {
+    expect(problemWith(instant, sent)).toMatch('with its offset');
+  },
+);
 
 test("a time zone's case is mended", () => {
   expect(timeZone.parse(' europe/madrid')).toBe('Europe/Madrid');

@@ -39,9 +39,25 @@ const CHECK_THE_YEAR = /* i18n */ 'Use a year from 1900 to 2099.';
 
 export const date = z.iso.date({ abort: true }).refine(isLivingYear, CHECK_THE_YEAR);
 
-/** Any ISO 8601 instant, rewritten in UTC so that two of them compare as text. */
-export const instant = z.iso
-  .datetime({ offset: true, abort: true })
+const NOT_AN_INSTANT = 'Use a date and time with its offset, like 2027-03-01T09:05:00+01:00.';
+
+/** '2027-03-01 09:05+0100' becomes '2027-03-01T09:05:00+01:00'. */
+function writtenInFull(instant: string): string {
+  return instant
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/(T.*[+-]\d\d)$/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
+/** An ISO 8601 instant, rewritten in UTC so that two of them compare as text. */
+export const instant = z
+  .string()
+  .trim()
+  .max(64, { abort: true })
+  .toUpperCase()
+  .overwrite(writtenInFull)
+  .check(z.iso.datetime({ offset: true, abort: true, error: NOT_AN_INSTANT }))
   .refine(isLivingYear, CHECK_THE_YEAR)
   .transform((value) => new Date(value).toISOString());
 

@@ -1,10 +1,6 @@
 import { SECOND } from '@companion/core/durations';
 import Fastify, { type FastifyBaseLogger, LogController } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { guardRoutes } from './access.ts';
 import { accountRoutes } from './accounts/routes.ts';
@@ -18,6 +14,7 @@ import { drugNameRoutes } from './drug-names/routes.ts';
 import { sendError } from './errors.ts';
 import { exportRoutes } from './export/routes.ts';
 import { healthRoutes } from './health.ts';
+import { readInputs } from './inputs.ts';
 import { linkingRoutes } from './linking/routes.ts';
 import { medicationRoutes } from './medications/routes.ts';
 import { noticeRoutes } from './notices/routes.ts';
@@ -71,7 +68,7 @@ export async function buildServer(
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
+  readInputs(app);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
