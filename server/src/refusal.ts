@@ -29,3 +29,8 @@ export function notFound(): Refusal {
 export function idInUse(): Refusal {
   return new Refusal(409, 'id_in_use', /* i18n */ 'This could not be saved. Start it again.');
 }
+
+export function tooManyTries(retryAfterSeconds: number): Refusal {
+  const message = /* i18n */ 'Too many tries. Try again later.';
+  return new Refusal(429, 'too_many_tries', message, { retryAfterSeconds });
+}

@@ -9,8 +9,14 @@ import { queueConfirmation } from './confirm-email.ts';
 import { lockAccount } from './lock-account.ts';
 import { readAccount } from './read-account.ts';
 
+interface NewEmail {
+  email: string;
+  /** Where the request for it came from. */
+  network: string;
+}
+
 interface Changes extends Pick<Contact, 'displayName' | 'phone'> {
-  newEmail?: string;
+  newEmail?: NewEmail;
 }
 
 export async function changeContact(
@@ -23,8 +29,9 @@ export async function changeContact(
   if (email === account.email) return save(services, caregiver, nameAndPhone);
 
   await checkPassword(services, caregiver, password);
-  await claimEmail(services, { email, network }, () =>
-    save(services, caregiver, { ...nameAndPhone, newEmail: email }),
+  const newEmail = { email, network };
+  await claimEmail(services, newEmail, () =>
+    save(services, caregiver, { ...nameAndPhone, newEmail }),
   );
   services.jobs.start('sendMail');
 }
@@ -42,7 +49,11 @@ async function save(services: Services, caregiver: Caregiver, changes: Changes):
   for (const relativeId of relativeIds) services.announcer.changed(relativeId);
 }
 
-async function replaceEmail(services: Services, id: string, email: string): Promise<void> {
+async function replaceEmail(
+  services: Services,
+  id: string,
+  { email, network }: NewEmail,
+): Promise<void> {
   const { db } = services;
   await db
     .updateTable('caregivers')
@@ -50,7 +61,7 @@ async function replaceEmail(services: Services, id: string, email: string): Prom
     .where('id', '=', id)
     .execute();
   await db.deleteFrom('mailedCodes').where('caregiverId', '=', id).execute();
-  await queueConfirmation(services, { id, email });
+  await queueConfirmation(services, { id, email }, network);
 }
 
 /** Each relative's phone says whom to call, so it needs the new name and number. */

@@ -13,7 +13,7 @@ export async function changePassword(
   { password, newPassword }: PasswordChange,
 ): Promise<void> {
   await checkPassword(services, caregiver, password);
-  const passwordHash = await hashPassword(newPassword);
+  const passwordHash = await hashPassword(caregiver.id, newPassword);
   await services.db.transaction().execute(async (db) => {
     await lockAccount(db, caregiver);
     await replacePassword(db, caregiver.id, passwordHash, caregiver.sessionId);

@@ -22,7 +22,7 @@ export async function checkPassword(
     .executeTakeFirstOrThrow(signedOut);
   // By session, so that whoever finds a lost phone can't stop its owner changing the password.
   const isRight = await limitGuess(services, [['passwordBySession', caregiver.sessionId]], () =>
-    isRightPassword(password, passwordHash),
+    isRightPassword(caregiver.id, password, passwordHash),
   );
   if (!isRight) {
     throw new Refusal(400, 'wrong_password', /* i18n */ "That password isn't right.", details);

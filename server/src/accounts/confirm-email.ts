@@ -1,4 +1,5 @@
 import { limitGuess, spendTry } from '../guessing/counters.ts';
+import type { Counter } from '../guessing/limits.ts';
 import type { Services } from '../services.ts';
 import { findMailedCode, queueCode, spendMailedCode, wrongMailedCode } from './mailed-codes.ts';
 
@@ -7,12 +8,24 @@ interface Addressee {
   email: string;
 }
 
+/** An address that is not confirmed may be a stranger's, and anyone can make another account. */
+export function mailToUnconfirmed(email: string, network: string): Counter[] {
+  return [
+    ['confirmationMailByEmail', email],
+    ['confirmationMailByNetwork', network],
+  ];
+}
+
 /** Start `sendMail` after the commit. */
 export async function queueConfirmation(
   services: Services,
   { id, email }: Addressee,
+  network: string,
 ): Promise<void> {
-  await spendTry(services, [['confirmationMailByAccount', id]]);
+  await spendTry(services, [
+    ['confirmationMailByAccount', id],
+    ...mailToUnconfirmed(email, network),
+  ]);
   await queueCode(services, 'confirmEmail', email);
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { caregiverOf } from '../access.ts';
 import type { App } from '../app.ts';
+import { networkOf } from '../guessing/network-of.ts';
 import type { Services } from '../services.ts';
 import { confirmEmail, queueConfirmation } from './confirm-email.ts';
 import { readAccount } from './read-account.ts';
@@ -18,7 +19,8 @@ export function emailRoutes(app: App, services: Services): void {
       },
     },
     async (request, reply) => {
-      await queueConfirmation(services, await readAccount(services.db, caregiverOf(request).id));
+      const account = await readAccount(services.db, caregiverOf(request).id);
+      await queueConfirmation(services, account, networkOf(request));
       services.jobs.start('sendMail');
       return reply.status(204).send();
     },

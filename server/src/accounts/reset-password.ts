@@ -36,7 +36,7 @@ export async function resetPassword(
   if (!mailed) throw wrongMailedCode();
 
   const { caregiverId } = mailed;
-  const newPasswordHash = await hashPassword(newPassword);
+  const newPasswordHash = await hashPassword(caregiverId, newPassword);
   const now = services.clock.now();
   const admission = await services.db.transaction().execute<Admission>(async (db) => {
     await spendMailedCode(db, mailed);

@@ -22,7 +22,9 @@ export async function signIn(
     ['passwordByEmailAndNetwork', `${credentials.email} ${network}`],
     ['passwordByNetwork', network],
   ];
-  const account = await limitGuess(services, counters, () => findAccount(services, credentials));
+  const account = await limitGuess(services, counters, () =>
+    findAccount(services, credentials, network),
+  );
   if (!account) throw wrongCredentials();
 
   const now = services.clock.now();
@@ -42,11 +44,11 @@ export async function signIn(
   });
 }
 
-async function findAccount({ db }: Services, { email, password }: Credentials) {
+async function findAccount({ db }: Services, { email, password }: Credentials, network: string) {
   const account = await db
     .selectFrom('caregivers')
     .select(['id', 'passwordHash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  return (await isRightPassword(password, account?.passwordHash)) ? account : undefined;
+  return (await isRightPassword(network, password, account?.passwordHash)) ? account : undefined;
 }

@@ -1,7 +1,7 @@
 import { SECOND, shifted, timeBetween } from '@companion/core/durations';
 import { sql } from 'kysely';
 
-import { Refusal } from '../refusal.ts';
+import { type Refusal, tooManyTries } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { keyedHash } from '../tokens.ts';
 import { type Counter, LIMITS } from './limits.ts';
@@ -52,7 +52,7 @@ export async function spendTry(services: Counting, counters: Counter[]): Promise
     .returning(['triesLeft', 'resetsAt'])
     .execute();
   const overdrawn = counted.filter(({ triesLeft }) => triesLeft < 0);
-  if (overdrawn.length > 0) throw tooManyTries(overdrawn, now);
+  if (overdrawn.length > 0) throw refusalUntilReset(overdrawn, now);
 }
 
 async function checkTriesLeft(services: Counting, counters: Counter[]): Promise<void> {
@@ -67,16 +67,14 @@ async function checkTriesLeft(services: Counting, counters: Counter[]): Promise<
     .forUpdate()
     .execute();
   const spent = running.filter(({ triesLeft }) => triesLeft <= 0);
-  if (spent.length > 0) throw tooManyTries(spent, now);
+  if (spent.length > 0) throw refusalUntilReset(spent, now);
 }
 
 function keyOf({ config }: Counting, [limit, subject]: Counter): Buffer {
   return keyedHash(config, `${limit} ${subject}`);
 }
 
-function tooManyTries(spent: { resetsAt: string }[], now: string): Refusal {
+function refusalUntilReset(spent: { resetsAt: string }[], now: string): Refusal {
   const wait = Math.max(...spent.map(({ resetsAt }) => timeBetween(now, resetsAt)));
-  return new Refusal(429, 'too_many_tries', /* i18n */ 'Too many tries. Try again later.', {
-    retryAfterSeconds: Math.ceil(wait / SECOND),
-  });
+  return tooManyTries(Math.ceil(wait / SECOND));
 }

@@ -25,6 +25,10 @@ export const LIMITS = {
   confirmationMailByAccount: { tries: 5, period: MAILED_CODE_MINUTES * MINUTE },
   resetMailByEmail: { tries: 3, period: MAILED_CODE_MINUTES * MINUTE },
   resetMailByNetwork: { tries: 100, period: MAILED_CODE_MINUTES * MINUTE },
+
+  // Each sign-up sends one, so these bound sign-ups too. A carrier puts thousands behind one address.
+  confirmationMailByEmail: { tries: 10, period: DAY },
+  confirmationMailByNetwork: { tries: 10_000, period: DAY },
 };
 
 /** A limit, and whose tries it counts. */
