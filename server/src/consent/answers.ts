@@ -1,3 +1,4 @@
+import { lockAccount } from '../accounts/lock-account.ts';
 import type { Caregiver } from '../callers.ts';
 import { announceLostAccess, endSharing } from '../deletion/end-sharing.ts';
 import { eraseOwnedHealthData } from '../deletion/erase-health-data.ts';
@@ -13,6 +14,8 @@ export async function grantConsent(
   const now = services.clock.now();
   const granted = { healthDataGranted: true, textVersion, grantedAt: now, withdrawnAt: null };
   await services.db.transaction().execute(async (db) => {
+    // Or a relative who is being added just now would be left without a health record.
+    await lockAccount(db, caregiver);
     await db
       .insertInto('consents')
       .values({ caregiverId: caregiver.id, ...granted })

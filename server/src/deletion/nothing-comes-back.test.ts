@@ -1,21 +1,18 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { PASSWORD as password } from '../../test/families.ts';
+import { createFamily, PASSWORD as password } from '../../test/families.ts';
 import { familyWithDoseAt } from '../../test/fixtures.ts';
+import { statementsWaiting } from '../../test/locks.ts';
 import { tablesHolding } from '../../test/marked-family.ts';
 import { GLUCOSE } from '../../test/readings.ts';
 import { addAppointment, fillReadings } from '../../test/visits.ts';
 
 const NINE = '2027-03-01T09:00:00Z';
 const HEALTH_DATA = 'Metformin|Cardiology|glucose|dose_';
-
-async function statementsWaiting({ db }) {
-  const { rows } = await sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(db);
-  return rows.length;
-}
 
 /** Starts a withdrawal, and holds it just short of its commit until `finish` is called. */
 async function withdrawalUnderWay({ server, caregiver }) {
@@ -49,6 +46,25 @@ test('writes and a minute job that race with a withdrawal leave nothing', async 
 
   const refusal = { reason: { message: expect.stringMatching(/gave 40[34]/) } };
   expect(await writes).toMatchObject([refusal, refusal, refusal, refusal]);
+  expect(await tablesHolding(server, HEALTH_DATA)).toEqual([]);
+});
+
+test("a reading that is on its way in doesn't land in the record that follows a deletion", async () => {
+  const { server, caregiver, relative, relativePhone } = await familyWithDoseAt(NINE);
+  const reading = { ...GLUCOSE, id: randomUUID(), relativeId: relative.id };
+  const others = await createFamily(server);
+  server.clock.set('2027-03-01T09:30:00Z');
+  // An uncommitted row with its id holds the reading up after its checks.
+  const obstacle = await server.db.startTransaction().execute();
+  const namesake = { ...reading, relativeId: others.relative.id, enteredBy: 'relative' };
+  await obstacle.insertInto('readings').values(namesake).execute();
+  const sending = relativePhone.send('POST', '/readings', reading);
+  await expect.poll(() => statementsWaiting(server), { timeout: 4000 }).toBe(1);
+
+  const deletion = caregiver.delete('/health-data', { relativeId: relative.id, password });
+  await Promise.race([deletion, sleep(1000)]);
+  await Promise.all([obstacle.rollback().execute(), sending, deletion]);
+
   expect(await tablesHolding(server, HEALTH_DATA)).toEqual([]);
 });
 

@@ -7,6 +7,7 @@ import { consentRequired, mayTouch } from '../access.ts';
 import { type Caller, checkDoneWhileLinked } from '../callers.ts';
 import type { Database } from '../database/database.ts';
 import { idInUse, notFound, Refusal } from '../refusal.ts';
+import { changeRelative } from '../relatives/change-relative.ts';
 import type { Services } from '../services.ts';
 import { enteredByName, findReading } from './find-readings.ts';
 import { timeToStore } from './time-to-store.ts';
@@ -16,8 +17,19 @@ const MOST_READINGS_A_DAY = 1500;
 
 type NewReading = Omit<Reading, 'enteredByName'>;
 
-export async function addReading(
-  { db, clock, announcer }: Services,
+/** Under the relative's lock, so that no deletion comes between the checks and the write. */
+export function addReading(
+  services: Services,
+  caller: Caller,
+  input: ReadingInput,
+): Promise<Reading> {
+  return changeRelative(services, input.relativeId, (db) =>
+    save({ ...services, db }, caller, input),
+  );
+}
+
+async function save(
+  { db, clock }: Services,
   caller: Caller,
   input: ReadingInput,
 ): Promise<Reading> {
@@ -47,9 +59,7 @@ export async function addReading(
     .returningAll()
     .returning(enteredByName)
     .executeTakeFirst();
-  if (!added) return savedByEarlierTry(db, reading);
-  announcer.changed(added.relativeId);
-  return added;
+  return added ?? savedByEarlierTry(db, reading);
 }
 
 /** Checks access, and learns in the same round trip what could stand in the reading's way. */
