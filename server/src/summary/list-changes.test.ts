@@ -71,6 +71,52 @@ test('a course stops on its last day, and setting that day is no change', async 
   expect(await changesOf(family)).toEqual(['2027-03-03 stopped 850 mg']);
 });
 
+async function courseThatEndedOnTheThird(today) {
+  const family = await newFamily();
+  await family.addMedication({ endDate: '2027-03-03' });
+  await family.clock.advanceTo(`${today}T06:00:00Z`);
+  return family;
+}
+
+test('a finished course that is taken up again shows its gap', async () => {
+  const family = await courseThatEndedOnTheThird('2027-03-10');
+
+  await editMedication(family, { endDate: '2027-03-17' });
+
+  expect(await changesOf(family)).toEqual([
+    '2027-03-10 resumed 850 mg',
+    '2027-03-03 stopped 850 mg',
+  ]);
+});
+
+test('a finished course that gets a new first day resumes on that day', async () => {
+  const family = await courseThatEndedOnTheThird('2027-03-10');
+
+  await editMedication(family, { startDate: '2027-03-12', endDate: null });
+  await family.clock.advanceTo('2027-03-13T06:00:00Z');
+
+  expect(await changesOf(family)).toEqual([
+    '2027-03-12 resumed 850 mg',
+    '2027-03-03 stopped 850 mg',
+  ]);
+});
+
+test('a course that is lengthened on the day after its last has no gap', async () => {
+  const family = await courseThatEndedOnTheThird('2027-03-04');
+
+  await editMedication(family, { endDate: '2027-03-17' });
+
+  expect(await changesOf(family)).toEqual([]);
+});
+
+test("correcting a finished course's last day only moves its stop", async () => {
+  const family = await courseThatEndedOnTheThird('2027-03-10');
+
+  await editMedication(family, { endDate: '2027-03-05' });
+
+  expect(await changesOf(family)).toEqual(['2027-03-05 stopped 850 mg']);
+});
+
 test('pausing, resuming and deleting on one day keep their order', async () => {
   const family = await newFamily();
   const { id } = await family.addMedication();

@@ -72,7 +72,25 @@ function startOf(
 function changeOf({ kind, before, after, changedAt }: Edit, scope: Scope): MedicationChange[] {
   const date = localDateOf(changedAt, scope.timeZone);
   if (kind === 'started' || kind === 'stopped' || date < (before ?? after).startDate) return [];
-  return [{ date, kind, before: kind === 'changed' ? before : null, after }];
+  if (kind !== 'changed' || !before) return [{ date, kind, before: null, after }];
+  return [...restartOf(before, after, date), { date, kind, before, after }];
+}
+
+/** New dates on a finished course leave a gap, of which the medication itself keeps no sign. */
+function restartOf(
+  before: Prescription,
+  after: Prescription,
+  editedOn: string,
+): MedicationChange[] {
+  const { endDate } = before;
+  if (endDate === null || endDate >= editedOn) return [];
+  const resumedOn = after.startDate > editedOn ? after.startDate : editedOn;
+  const isStillOver = after.endDate !== null && after.endDate < resumedOn;
+  if (isStillOver || resumedOn === addDays(endDate, 1)) return [];
+  return [
+    { date: endDate, kind: 'stopped', before: null, after: before },
+    { date: resumedOn, kind: 'resumed', before: null, after },
+  ];
 }
 
 function stopOf(medication: Medication, { today, timeZone }: Scope): MedicationChange[] {
