@@ -28,7 +28,9 @@ export type IssuedCode = z.output<typeof issuedCodeSchema>;
 
 export const enteredCodeSchema = z.object({ code: oneTimeCode });
 
-export const redemptionSchema = enteredCodeSchema.extend({
+export const redemptionSchema = z.object({
+  // Of any shape, since one that could never be right counts as a wrong try too.
+  code: typedCode,
   installId: id,
   attemptId: id
     .optional()

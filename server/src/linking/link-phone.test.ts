@@ -118,6 +118,14 @@ test('after five wrong tries a phone waits ten minutes, even with the right code
   expect((await redeem(code)).status).toBe(200);
 });
 
+test('a code that could never be right is a wrong try too, and the refusal says why', async () => {
+  const { code, redeem, guessWrongly } = await familyWithCode();
+  await guessWrongly(4);
+
+  expect((await redeem('HELLO123')).body.message).toMatch('never 0, O, 1 or I');
+  expect((await redeem(code)).status).toBe(429);
+});
+
 test("one phone's wrong tries don't hold up another", async () => {
   const { code, redeem, guessWrongly } = await familyWithCode();
   await guessWrongly(5);

@@ -5,6 +5,7 @@ import {
   CODE_LIFETIMES,
   type CodeKind,
   type IssuedCode,
+  oneTimeCode,
 } from '@companion/core/link-codes';
 import type { Insertable, Selectable } from 'kysely';
 
@@ -59,8 +60,9 @@ export async function findCode(
       .where((eb) => eb.and({ ...purpose, codeHash: keyedHash(services.config, code) }))
       .executeTakeFirst(),
   );
-  if (!found) throw wrongCode();
-  return found;
+  if (found) return found;
+  const misshapen = oneTimeCode.safeParse(code).error?.issues[0];
+  throw misshapen ? refusedCode('wrong_code', misshapen.message) : wrongCode();
 }
 
 /** Run it in the transaction of what the code allows, so that both happen or neither does. */
