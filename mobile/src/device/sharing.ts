@@ -1,6 +1,7 @@
 import { mkdir, moveFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { randomUUID } from 'expo-crypto';
-import { Platform, Share } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 import { SHARED_FOLDER } from './leftovers';
 import { removeIfPresent } from './private-files';
 
@@ -28,14 +29,13 @@ export interface Sharing {
 const PAPER_POINTS = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
 const IOS_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 const RESERVED_IN_FILE_NAMES = /[\\/:*?"<>|]/g;
-const ANDROID_READING_TIME_MS = 5 * 60_000;
+const READING_TIME_MS = 5 * 60_000;
 
 async function shareFile(
   fileName: string,
   mimeType: string,
   write: (path: string) => Promise<void>,
 ) {
-  const { shareAsync } = await import('expo-sharing');
   const folder = `${SHARED_FOLDER}/${randomUUID()}`;
   const safeName = fileName.replace(RESERVED_IN_FILE_NAMES, '-');
   try {
@@ -43,9 +43,9 @@ async function shareFile(
     await write(`${folder}/${safeName}`);
     await shareAsync(`file://${folder}/${encodeURIComponent(safeName)}`, { mimeType });
   } finally {
-    // Android answers as soon as the sheet closes, when the chosen app may still be reading.
-    const wait = Platform.OS === 'android' ? ANDROID_READING_TIME_MS : 0;
-    setTimeout(() => void removeIfPresent(folder), wait);
+    // Android answers while the chosen app may still be reading, and iOS once a choice is
+    // cancelled, while its sheet may still offer the others.
+    setTimeout(() => void removeIfPresent(folder), READING_TIME_MS);
   }
 }
 

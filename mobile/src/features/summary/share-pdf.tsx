@@ -19,22 +19,28 @@ export function SharePdf({ summary }: { summary: Summary }) {
   const { locale, sharing, crashReports } = useServices();
   const [language, setLanguage] = useState(locale.language);
   const [isAsking, setIsAsking] = useState(false);
+  // Only the user closes our sheet. On iOS the share sheet stands on it, and can outlast the call:
+  // closing ours then would dismiss that one instead, and leave ours blocking the screen.
   const share = useMutation({
     mutationFn: () => sharing.sharePdf(summaryPdf(summary, language, locale)),
-    // Only now: iOS can't show its share sheet while another sheet is closing.
-    onSuccess: () => setIsAsking(false),
     onError: (error) => crashReports.reportError(error),
   });
 
+  function ask() {
+    share.reset();
+    setIsAsking(true);
+  }
+
   return (
     <>
-      <Button icon={Share} label={t`Share as PDF`} onPress={() => setIsAsking(true)} />
+      <Button icon={Share} label={t`Share as PDF`} onPress={ask} />
       <ConfirmSheet
         visible={isAsking}
         variant="primary"
         title={t`Share as PDF`}
         text={t`Which language does the doctor read?`}
         confirmLabel={t`Share`}
+        cancelLabel={share.isSuccess ? t`Done` : undefined}
         busy={share.isPending}
         error={share.error && t`The PDF couldn't be shared. Try again.`}
         onConfirm={() => share.mutate()}

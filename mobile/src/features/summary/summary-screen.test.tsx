@@ -78,6 +78,15 @@ test("offline, yesterday's summary can still be shared, with its own dates", asy
   expect(html).toContain('Prepared on Mar 1, 2027');
 });
 
+test('after sharing, the question stays until it is closed', async () => {
+  const phone = await openSummary(await newFamily());
+  await shareSummary(phone);
+
+  await phone.press('Done');
+
+  expect(phone.queryByText('Which language does the doctor read?')).toBeNull();
+});
+
 test('a share that fails says so', async () => {
   const phone = await openSummary(await newFamily());
   phone.services.sharing.fail();
