@@ -1,7 +1,7 @@
 import type { Authenticator } from '@companion/core/two-factor';
 import { useLingui } from '@lingui/react/macro';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
