@@ -13,7 +13,11 @@ export function TabsLayout() {
   const { t } = useLingui();
 
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tabs.Screen name="today" options={tab(t`Today`, Sun)} />
       <Tabs.Screen name="medications" options={tab(t`Medications`, Pill)} />
       <Tabs.Screen name="appointments" options={tab(t`Appointments`, Calendar)} />
