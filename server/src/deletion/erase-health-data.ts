@@ -42,11 +42,11 @@ async function erasePhoneWatch(db: Database, relativeId: string): Promise<void> 
     )`.execute(db);
 }
 
-/** Within a transaction, erases the health data of each relative that this caregiver owns. */
+/** Within a transaction, erases the health data of a caregiver's own relatives, and gives their ids. */
 export async function eraseOwnedHealthData(
   { db, clock }: Pick<Services, 'db' | 'clock'>,
   owner: Caregiver,
-): Promise<void> {
+): Promise<string[]> {
   const owned = await db
     .selectFrom('relatives')
     .select('id')
@@ -56,4 +56,5 @@ export async function eraseOwnedHealthData(
     .execute();
   for (const { id } of owned)
     await eraseHealthData(await beginPlanChange({ db, clock }, owner, id));
+  return owned.map(({ id }) => id);
 }

@@ -1,5 +1,6 @@
 import { checkOwner } from '../access.ts';
 import type { Caregiver } from '../callers.ts';
+import { phonesToWake, wakeOneLastTime } from '../notices/last-wake-up.ts';
 import { changePlan } from '../plans/change-plan.ts';
 import type { Services } from '../services.ts';
 import { eraseHealthData } from './erase-health-data.ts';
@@ -9,7 +10,7 @@ export async function removeRelative(
   owner: Caregiver,
   relativeId: string,
 ): Promise<void> {
-  const circle = await changePlan(services, owner, relativeId, async (change) => {
+  const { members, phones } = await changePlan(services, owner, relativeId, async (change) => {
     const { db, relative } = change;
     checkOwner(owner, relative);
     await eraseHealthData(change);
@@ -18,8 +19,10 @@ export async function removeRelative(
       .where('relativeId', '=', relativeId)
       .returning('caregiverId')
       .execute();
+    const phones = await phonesToWake(db, [relativeId]);
     await db.deleteFrom('relatives').where('id', '=', relativeId).execute();
-    return members;
+    return { members, phones };
   });
-  services.announcer.accessChanged(circle.map((member) => member.caregiverId));
+  services.announcer.accessChanged(members.map((member) => member.caregiverId));
+  wakeOneLastTime(services, phones);
 }

@@ -48,7 +48,7 @@ export async function linkPhone(
     if (present) {
       await db
         .updateTable('devices')
-        .set({ revokedAt: now })
+        .set({ revokedAt: now, wakeDueAt: now })
         .where('id', '=', present.id)
         .execute();
     }

@@ -2,6 +2,7 @@ import type { IssuedCode } from '@companion/core/link-codes';
 
 import { reachRelative } from '../access.ts';
 import type { Caregiver, Phone } from '../callers.ts';
+import { phonesToWake, wakeOneLastTime } from '../notices/last-wake-up.ts';
 import { Refusal } from '../refusal.ts';
 import { changeRelative } from '../relatives/change-relative.ts';
 import type { Services } from '../services.ts';
@@ -39,17 +40,20 @@ export async function unlinkWithCode(
   });
 }
 
-export function unlinkFromAfar(
+export async function unlinkFromAfar(
   services: Services,
   caregiver: Caregiver,
   relativeId: string,
 ): Promise<void> {
-  return changeRelative(services, relativeId, async (db) => {
+  const phones = await changeRelative(services, relativeId, async (db) => {
     await reachRelative(db, caregiver, relativeId);
+    const phones = await phonesToWake(db, [relativeId]);
     await db
       .deleteFrom('devices')
       .where('relativeId', '=', relativeId)
       .where('revokedAt', 'is', null)
       .execute();
+    return phones;
   });
+  wakeOneLastTime(services, phones);
 }

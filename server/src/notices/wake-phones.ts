@@ -6,7 +6,7 @@ import type { Push } from './push-sender.ts';
 
 const PHONES_A_BATCH = 1000;
 
-interface Sleeper {
+export interface Sleeper {
   id: string;
   tokens: string[];
 }
@@ -40,7 +40,7 @@ export async function wakePhones(services: Services): Promise<void> {
   `.execute(db);
 }
 
-function wakeUpOf({ id, tokens }: Sleeper): Push {
+export function wakeUpOf({ id, tokens }: Sleeper): Push {
   return {
     target: `device-${id}`,
     tokens,
