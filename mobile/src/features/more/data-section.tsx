@@ -7,7 +7,11 @@ import { Fragment } from 'react';
 
 import { useHasConsent } from '@/features/account/queries';
 import { DeleteAccountRow, WithdrawConsentRow } from '@/features/privacy/account-deletion-rows';
-import { DeleteHealthDataRow, RemoveRelativeRow } from '@/features/privacy/relative-deletion-rows';
+import {
+  DeleteHealthDataRow,
+  RemoveRelativeRow,
+  RemoveRowsWithoutConsent,
+} from '@/features/privacy/relative-deletion-rows';
 import { Row } from '@/ui/row';
 import { RowGroup } from '@/ui/row-group';
 import { Section } from '@/ui/section';
@@ -41,7 +45,7 @@ export function DeletionSection({ relative }: { relative?: Relative }) {
             <RemoveRelativeRow relative={relative} />
           </Fragment>
         )}
-        {hasConsent && <WithdrawConsentRow />}
+        {hasConsent ? <WithdrawConsentRow /> : <RemoveRowsWithoutConsent />}
         <DeleteAccountRow />
       </RowGroup>
       {relative && !relative.isOwner && <OwnerOnlyNote name={relative.displayName} />}

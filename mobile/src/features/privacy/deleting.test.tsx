@@ -59,6 +59,19 @@ test('withdrawing consent locks the app and wipes its copies', async () => {
   await untilCopiesAreGone(phone);
 });
 
+test('after withdrawing, a relative can be removed without consenting again', async () => {
+  const family = await newFamily();
+  const { caregiver } = family;
+  const { password } = caregiver;
+  await caregiver.put('/consent', { healthDataGranted: false, textVersion: 1, password });
+  const phone = await openCaregiverPhone(family, { path: '/more' });
+
+  await confirmWithPassword(phone, 'Remove Carmen from the app', 'Remove for good', password);
+
+  await waitFor(() => expect(phone.queryByText('Remove Carmen from the app')).toBeNull());
+  expect(await caregiver.get('/relatives')).toEqual([]);
+});
+
 test("an owner's withdrawal wipes a member's open app at once", async () => {
   const family = await newFamily();
   const { password } = family.caregiver;

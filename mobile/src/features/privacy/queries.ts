@@ -9,11 +9,13 @@ import { useServices } from '@/device/services';
 
 import { forgetAllCopies } from './local-copies';
 
+const ownedCirclesKey = ['ownedCircles'] as const;
+
 /** Asked afresh for each confirmation. */
 export function useOwnedCircles() {
   const api = useApi();
   return useQuery({
-    queryKey: ['ownedCircles'],
+    queryKey: ownedCirclesKey,
     queryFn: () => api.get('/account/owned-circles', ownedCircleSchema.array()),
     gcTime: 0,
   });
@@ -38,7 +40,10 @@ export function useRemoveRelative() {
 
   return async (relativeId: string, password: string) => {
     await api.delete(`/relatives/${relativeId}`, { password });
-    await queryClient.invalidateQueries({ queryKey: relativesKey });
+    await Promise.all([
+      queryClient.invalidateQueries({ queryKey: relativesKey }),
+      queryClient.invalidateQueries({ queryKey: ownedCirclesKey }),
+    ]);
   };
 }
 

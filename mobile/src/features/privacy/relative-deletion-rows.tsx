@@ -8,7 +8,7 @@ import { useToast } from '@/ui/toast';
 
 import { DeletionRow } from './deletion-row';
 import { OthersAffected } from './others-affected';
-import { useDeleteHealthData, useRemoveRelative } from './queries';
+import { useDeleteHealthData, useOwnedCircles, useRemoveRelative } from './queries';
 
 export function DeleteHealthDataRow({ relative }: { relative: Relative }) {
   const { t } = useLingui();
@@ -36,7 +36,18 @@ export function DeleteHealthDataRow({ relative }: { relative: Relative }) {
   );
 }
 
-export function RemoveRelativeRow({ relative }: { relative: Relative }) {
+/** A withdrawal leaves the relatives' names and phones, and removing those must not take consent. */
+export function RemoveRowsWithoutConsent() {
+  return useOwnedCircles().data?.map(({ relativeId: id, displayName }) => (
+    <RemoveRelativeRow key={id} relative={{ id, displayName }} />
+  ));
+}
+
+export function RemoveRelativeRow({
+  relative,
+}: {
+  relative: Pick<Relative, 'id' | 'displayName'>;
+}) {
   const { t } = useLingui();
   const toast = useToast();
   const removeRelative = useRemoveRelative();
