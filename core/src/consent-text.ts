@@ -11,21 +11,22 @@ export type PrivacyTopic = (typeof CONSENT_TOPICS | typeof FURTHER_TOPICS)[numbe
 
 /**
  * The app and the public privacy page both show this. A caregiver agrees to `CONSENT_TOPICS`, so
- * raise `CONSENT_TEXT_VERSION` when their meaning changes.
+ * raise `CONSENT_TEXT_VERSION` when their meaning changes. That records which text each caregiver
+ * agreed to; it doesn't ask anyone again.
  */
 export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
   en: {
     what: {
       title: 'What is stored',
-      text: "Your relative's medications, doses, appointments and readings, with your notes. Also their name, time zone and phone number, and whether their phone is connected and ready to ring.",
+      text: "Your relative's medications, doses, appointments and readings, with your notes and who recorded them. Also their name, time zone and phone number, and whether their phone is connected and ready to ring.",
     },
     where: {
       title: 'Where it is kept',
-      text: "On this service's server. The caregivers' phones keep a copy, and your relative's keeps their own plan, so that they work offline. A health card photo never leaves the phone that took it.",
+      text: "On this service's server. The caregivers' phones keep a copy, and your relative's keeps their own plan, so that they work offline. A health card photo never leaves the phone that took it. An appointment that you add to your calendar goes wherever that calendar is synced.",
     },
     who: {
       title: 'Who sees it',
-      text: "You, and the caregivers in your relative's care circle. It is encrypted on its way, but not end to end, so whoever runs the server can reach it.",
+      text: "You, and the caregivers in your relative's care circle. Your relative's app has no password, so whoever can use their phone sees their doses and appointments. The data is encrypted on its way, but not end to end, so whoever runs the server can reach it.",
     },
     pushes: {
       title: 'What alerts carry',
@@ -37,11 +38,11 @@ export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
     },
     control: {
       title: 'You decide',
-      text: 'It stays until it is deleted. In More you can export it, withdraw your consent, and delete the data of the relatives that you added. Deleting one medication keeps its history.',
+      text: 'It stays until it is deleted. In More you can export it, withdraw your consent, and delete the data of the relatives that you added. Their name, time zone and phone stay until you remove them. Deleting one medication keeps its history.',
     },
     account: {
       title: 'Your account',
-      text: 'The server keeps your name, e-mail address, phone number, language and time zone, what it needs to check your sign-in, and an address for sending alerts to each phone. Your password is kept only as a hash. Your care circles see your name and e-mail address.',
+      text: 'The server keeps your name, e-mail address, phone number, language and time zone, what it needs to check your sign-in, and an address for sending alerts to each phone. Your password is kept only as a hash. Your care circles see your name and e-mail address, and the mail service that sends your codes sees the address. The phones of the relatives that you added show your name.',
     },
     crashes: {
       title: 'Crash reports',
@@ -55,15 +56,15 @@ export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
   es: {
     what: {
       title: 'Qué se guarda',
-      text: 'Los medicamentos, las tomas, las citas y las mediciones de tu familiar, con tus notas. También su nombre, su zona horaria y su número de teléfono, y si su teléfono está conectado y listo para sonar.',
+      text: 'Los medicamentos, las tomas, las citas y las mediciones de tu familiar, con tus notas y quién los registró. También su nombre, su zona horaria y su número de teléfono, y si su teléfono está conectado y listo para sonar.',
     },
     where: {
       title: 'Dónde se guarda',
-      text: 'En el servidor de este servicio. Los teléfonos de quienes cuidan guardan una copia, y el de tu familiar, su propio plan, para funcionar sin conexión. La foto de la tarjeta de salud nunca sale del teléfono que la tomó.',
+      text: 'En el servidor de este servicio. Los teléfonos de quienes cuidan guardan una copia, y el de tu familiar, su propio plan, para funcionar sin conexión. La foto de la tarjeta de salud nunca sale del teléfono que la tomó. Una cita que añadas a tu calendario irá adonde este se sincronice.',
     },
     who: {
       title: 'Quién lo ve',
-      text: 'Tú y las personas del círculo de cuidados de tu familiar. Los datos viajan cifrados, pero no de extremo a extremo, así que quien administra el servidor puede acceder a ellos.',
+      text: 'Tú y las personas del círculo de cuidados de tu familiar. Su aplicación no tiene contraseña, así que quien pueda usar su teléfono ve sus tomas y sus citas. Los datos viajan cifrados, pero no de extremo a extremo, así que quien administra el servidor puede acceder a ellos.',
     },
     pushes: {
       title: 'Qué llevan los avisos',
@@ -75,11 +76,11 @@ export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
     },
     control: {
       title: 'Tú decides',
-      text: 'Los datos se conservan hasta que se eliminan. En Más puedes exportarlos, retirar tu consentimiento y eliminar los de los familiares que añadiste. Eliminar un medicamento conserva su historial.',
+      text: 'Los datos se conservan hasta que se eliminan. En Más puedes exportarlos, retirar tu consentimiento y eliminar los de los familiares que añadiste. Su nombre, zona horaria y teléfono se conservan hasta que los quites. Eliminar un medicamento conserva su historial.',
     },
     account: {
       title: 'Tu cuenta',
-      text: 'El servidor guarda tu nombre, correo, número de teléfono, idioma y zona horaria, lo necesario para comprobar tu inicio de sesión y una dirección para enviar avisos a cada teléfono. De tu contraseña solo se guarda un hash. Tus círculos de cuidados ven tu nombre y tu correo.',
+      text: 'El servidor guarda tu nombre, correo, número de teléfono, idioma y zona horaria, lo necesario para comprobar tu inicio de sesión y una dirección para enviar avisos a cada teléfono. De tu contraseña solo se guarda un hash. Tus círculos de cuidados ven tu nombre y tu correo, y el servicio que te envía los códigos ve tu correo. Los teléfonos de los familiares que añadiste muestran tu nombre.',
     },
     crashes: {
       title: 'Informes de fallos',
