@@ -17,8 +17,14 @@ const SLOP = 8;
  */
 export function useCursorGesture(onTouch: (touch: { x: number }) => void) {
   // `onTouch` sets React state, so it must never run as a worklet.
-  const tap = useTapGesture({ disableReanimated: true, maxDistance: SLOP, onActivate: onTouch });
+  const tap = useTapGesture({
+    testID: 'chart-tap',
+    disableReanimated: true,
+    maxDistance: SLOP,
+    onActivate: onTouch,
+  });
   const drag = usePanGesture({
+    testID: 'chart-drag',
     disableReanimated: true,
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],
