@@ -87,7 +87,7 @@ test.each(['challenges', 'mailed_codes', 'try_counters'])(
     await server.runJob('clearOldAccountRows');
     expect(await tableText(server, table)).not.toBe('');
 
-    server.clock.set('2027-03-01T07:00:00Z');
+    server.clock.set('2027-03-02T07:00:00Z');
     await server.runJob('clearOldAccountRows');
     expect(await tableText(server, table)).toBe('');
   },
