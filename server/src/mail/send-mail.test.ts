@@ -119,3 +119,21 @@ test("mail is written in the caregiver's language", async () => {
     { subject: 'Restablece tu contraseña' },
   ]);
 });
+
+test('a reset code goes out ahead of the confirmations that are waiting', async () => {
+  const { server, smtp } = await serverWithSmtp();
+  const lucia = await signUp(server, { email: 'lucia@example.org' });
+  await server.settle();
+  await lucia.post('/account/email/confirm', { code: codeIn(smtp.received[0]) });
+  smtp.isDown = true;
+  await signUp(server, { email: 'pablo@example.org' });
+  await server.settle();
+  server.clock.set('2027-03-01T06:00:30Z');
+  await server.client().post('/auth/password-reset', { email: lucia.email });
+  await server.settle();
+
+  smtp.isDown = false;
+  await server.clock.advanceTo('2027-03-01T06:05:00Z');
+
+  expect(smtp.recipientsTried.slice(1)).toEqual(['lucia@example.org', 'pablo@example.org']);
+});

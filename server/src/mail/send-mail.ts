@@ -37,6 +37,8 @@ async function claimNext({ db, clock, config }: Services, dueBy: string) {
     .selectFrom('mailedCodes')
     .select('id')
     .where('sendAt', '<=', dueBy)
+    // Whoever waits for a reset can't sign in meanwhile.
+    .orderBy((eb) => eb('purpose', '=', 'resetPassword'), 'desc')
     .orderBy('sendAt')
     .limit(1)
     .forUpdate()
