@@ -82,6 +82,8 @@ const ROUTES = {
     'GET /health/minute-job': nothing,
     'GET /privacy': nothing,
     'GET /delete-account': nothing,
+    'GET /enter-code/{code}': () => ({ params: { code: 'ABCDEFGH' } }),
+    'GET /join/{code}': () => ({ params: { code: 'ABCDEFGH' } }),
     'GET /live': nothing,
     'POST /auth/register': () => ({
       body: { email: `${randomUUID()}@example.org`, password, displayName: 'Ana' },
