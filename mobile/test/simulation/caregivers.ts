@@ -63,6 +63,17 @@ export function caregiverActions({ family, caregivers, dice, diary }) {
         startDate: addDays(today(), 1),
       }),
     ),
+    splitByWeekday: onMedication(async ({ id, ...one }) => {
+      const weekdays = one.weekdays.filter(() => dice.chance(0.5));
+      const otherDays = one.weekdays.filter((weekday) => !weekdays.includes(weekday));
+      if (one.everyNDays || !(await send('PUT', `/medications/${id}`, { ...one, weekdays })))
+        return;
+      await send('POST', '/medications', { ...one, doseText: anyDoseText(), weekdays: otherDays });
+    }),
+    replace: onMedication(async ({ id, ...one }) => {
+      await send('POST', '/medications', { ...one, times: anyTimes(one.times) });
+      await send('DELETE', `/medications/${id}`);
+    }),
     logAsNeeded: onMedication(
       ({ id }) =>
         send('POST', `/medications/${id}/doses`, { id: randomUUID(), confirmedAt: clock.now() }),
