@@ -1,4 +1,5 @@
-import { Redirect } from 'expo-router';
+import { useFocusEffect, useRouter, type Href } from 'expo-router';
+import { useCallback } from 'react';
 
 import { useSession } from '@/api/session';
 import { useAccount } from '@/features/account/queries';
@@ -9,9 +10,9 @@ export function FirstScreen() {
   const { kind, wasLinked } = useSession();
   switch (kind) {
     case 'visitor':
-      return <Redirect href={wasLinked ? '/enter-code' : '/start'} />;
+      return <LeadTo href={wasLinked ? '/enter-code' : '/start'} />;
     case 'relative':
-      return <Redirect href="/dose" />;
+      return <LeadTo href="/dose" />;
     case 'caregiver':
       return <CaregiverFirstScreen />;
   }
@@ -20,5 +21,15 @@ export function FirstScreen() {
 function CaregiverFirstScreen() {
   const account = useAccount();
   if (account.isPending) return <Loading />;
-  return <Redirect href={account.data?.consent === null ? '/consent' : '/today'} />;
+  return <LeadTo href={account.data?.consent === null ? '/consent' : '/today'} />;
+}
+
+/**
+ * A link that is meant for another kind of user ends here too, with the app still open beneath.
+ * A `Redirect` would put a second copy of the app on top of it.
+ */
+function LeadTo({ href }: { href: Href }) {
+  const router = useRouter();
+  useFocusEffect(useCallback(() => router.dismissTo(href), [router, href]));
+  return null;
 }
