@@ -1,6 +1,8 @@
-import { isTaskDefined } from 'expo-task-manager';
 import { mkdir } from '@dr.pogodin/react-native-fs';
-import { AppRegistry } from 'react-native';
+import { registerRootComponent } from 'expo';
+import { isTaskDefined } from 'expo-task-manager';
+
+import { reminders } from '@/device/reminders';
 
 const mockLoaded = [];
 jest.mock('@sentry/react-native', () => mockLoaded.push('Sentry'));
@@ -9,7 +11,11 @@ jest.mock('expo-image-manipulator', () => mockLoaded.push('images'));
 jest.mock('expo-print', () => mockLoaded.push('printing'));
 jest.mock('react-native-vision-camera', () => mockLoaded.push('camera'));
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+  registerRootComponent: jest.fn(),
+}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
   exists: async () => false,
@@ -22,8 +28,10 @@ beforeAll(() => {
   jest.requireActual('../index');
 });
 
-test("the phone's entry registers the app", () => {
-  expect(AppRegistry.getAppKeys()).toContain('main');
+test("the phone's entry registers the app with the real services", () => {
+  const [App] = registerRootComponent.mock.lastCall;
+
+  expect(App().props.services.reminders).toBe(reminders);
 });
 
 test('the background tasks are defined before anything is mounted', () => {

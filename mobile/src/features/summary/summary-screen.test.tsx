@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { moveClocks, newFamily, openCaregiverPhone } from '../../../test/kit';
 import { shareSummary, takeTenAndMissTwo } from '../../../test/visits';
 
@@ -28,7 +30,9 @@ test('left open overnight, the last 30 days move by a day', async () => {
   const phone = await openSummary(family);
   await phone.findByText('Jan 31, 2027 – Mar 1, 2027');
 
-  await moveClocks(family.server, '2027-03-01T23:00:00Z');
+  // Without the server's jobs, whose news would refresh the summary anyway.
+  family.clock.set('2027-03-01T23:00:00Z');
+  await act(phone.services.clock.tick);
 
   expect(await phone.findByText('Feb 1, 2027 – Mar 2, 2027')).toBeOnTheScreen();
 });

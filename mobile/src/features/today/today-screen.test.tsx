@@ -45,8 +45,7 @@ test('a saved Today shows while the server has yet to answer, without its old ve
   const { clock, phone } = await wellSoFar();
   await untilSaved(phone);
   clock.set('2027-03-01T12:00:00Z');
-  phone.services.server.fetch = (_url, { signal }) =>
-    new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+  phone.services.server.fetch = () => new Promise(() => undefined);
 
   await phone.reopen();
 
