@@ -17,6 +17,7 @@ const ANSWERS = {
   anyone:                 [IN,         IN,          IN,          IN,        IN,            IN,           IN,              IN,      IN,        IN],
   anyCaregiver:           [401,        IN,          IN,          IN,        IN,            403,          401,             403,     IN,        IN],
   anyConsentingCaregiver: [401,        403,         403,         IN,        IN,            403,          401,             403,     IN,        IN],
+  anyConsentingOrPhone:   [401,        403,         403,         IN,        IN,            IN,           401,             IN,      IN,        IN],
   circle:                 [401,        404,         404,         404,       404,           403,          401,             403,     IN,        IN],
   consentingCircle:       [401,        403,         403,         404,       404,           403,          401,             403,     IN,        IN],
   circleOrPhone:          [401,        403,         403,         404,       404,           404,          401,             IN,      IN,        IN],

@@ -128,6 +128,8 @@ const ROUTES = {
   },
   anyConsentingCaregiver: {
     'POST /invitations/redeem': sending({ code: 'ABCDEFGH' }),
+  },
+  anyConsentingOrPhone: {
     'GET /notices': nothing,
     'POST /notices/acknowledge': sending({ ids: [1] }),
   },

@@ -9,7 +9,7 @@ import { createPool } from '../database/database.ts';
 import type { Log } from '../log.ts';
 
 const newsSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('notice'), id: z.number(), caregiverId: z.string() }),
+  z.object({ kind: z.literal('notice'), id: z.number(), recipient: z.string() }),
   z.object({ kind: z.literal('changed'), relativeId: z.string() }),
   z.object({ kind: z.literal('access'), caregiverId: z.string() }),
   /** Some news may never have been sent or heard. */

@@ -10,7 +10,7 @@ import type { Listeners } from './listeners.ts';
 /** A notice bears the time at which its job began, and is committed some while later. */
 const LONGEST_COMMIT_DELAY = 2 * MINUTE;
 
-/** Sends each notice to its caregiver's sockets on this process, once. */
+/** Sends each notice to its recipient's sockets on this process, once. */
 export function createNoticeDelivery({ db, preparedDb, clock }: Services, listeners: Listeners) {
   /** The creation times of the notices that were sent and that a sweep could still find. */
   const sent = new Map<number, string>();
@@ -21,17 +21,17 @@ export function createNoticeDelivery({ db, preparedDb, clock }: Services, listen
     const notices = await selectNoticeFacts(preparedDb)
       .where(isAmong('notices.id', ids))
       .orderBy('notices.id')
-      .$narrowType<{ caregiverId: NotNull }>()
       .execute();
 
     for (const notice of notices.filter(({ id }) => !sent.has(id))) {
       sent.set(notice.id, notice.createdAt);
       const message = JSON.stringify(describeNotice(notice, clock.now()));
-      for (const { socket } of listeners.of(notice.caregiverId)) socket.send(message);
+      const recipient = notice.caregiverId ?? notice.relativeId;
+      for (const { socket } of listeners.of(recipient)) socket.send(message);
     }
   }
 
-  /** Sends the notices that nobody announced, as when a process dies right after its commit. */
+  /** Sends caregivers the notices that nobody announced, as when a process dies after its commit. */
   async function sweep() {
     const startedAt = clock.now();
     const recent = listeners.isEmpty() ? [] : await findRecent();

@@ -46,7 +46,7 @@ export function createRelay(services: Services, listeners: Listeners) {
     const relativeIds = new Set<string>();
     const caregiverIds = new Set<string>();
     for (const item of news) {
-      if (item.kind === 'notice' && listeners.has(item.caregiverId)) noticeIds.push(item.id);
+      if (item.kind === 'notice' && listeners.has(item.recipient)) noticeIds.push(item.id);
       if (item.kind === 'changed') relativeIds.add(item.relativeId);
       if (item.kind === 'access') caregiverIds.add(item.caregiverId);
     }

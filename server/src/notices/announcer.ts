@@ -21,9 +21,7 @@ export function createAnnouncer({ config, log, jobs }: Parts): Announcer {
 
   return {
     notices(written) {
-      for (const { id, caregiverId } of written) {
-        if (caregiverId) channel.publish({ kind: 'notice', id, caregiverId });
-      }
+      for (const { id, recipient } of written) channel.publish({ kind: 'notice', id, recipient });
       if (written.length > 0) jobs.start('sendPushes');
     },
     changed(relativeId) {

@@ -4,16 +4,23 @@ import {
   noticeSchema,
   pushRegistrationSchema,
 } from '@companion/core/notices';
+import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { caregiverOf } from '../access.ts';
+import { callerOf, caregiverOf } from '../access.ts';
 import type { App } from '../app.ts';
+import type { Caller } from '../callers.ts';
 import { isAmong } from '../database/is-among.ts';
 import { liveRoutes } from '../live/routes.ts';
 import type { Services } from '../services.ts';
 import { describeNotice } from './describe-notice.ts';
 import { selectNoticeFacts } from './notice-facts.ts';
 import { registerForPushes } from './register-for-pushes.ts';
+
+function isFor({ kind, id }: Caller) {
+  const recipient = kind === 'phone' ? 'notices.deviceId' : 'notices.caregiverId';
+  return sql<boolean>`${sql.ref(recipient)} = ${id}`;
+}
 
 export async function noticeRoutes(app: App, services: Services): Promise<void> {
   const { db, clock } = services;
@@ -22,7 +29,7 @@ export async function noticeRoutes(app: App, services: Services): Promise<void> 
   app.get(
     '/notices',
     {
-      config: { access: 'consenting' },
+      config: { access: 'consentingOrPhone' },
       schema: {
         summary: `The newest ${NOTICES_AT_ONCE} notices not yet acknowledged, oldest first`,
         response: { 200: noticeSchema.array() },
@@ -30,8 +37,10 @@ export async function noticeRoutes(app: App, services: Services): Promise<void> 
     },
     async (request) => {
       const newestFirst = await selectNoticeFacts(db)
-        .where('notices.caregiverId', '=', caregiverOf(request).id)
+        .where(isFor(callerOf(request)))
         .where('acknowledgedAt', 'is', null)
+        // A reminder of a dose that was answered would invite a second one.
+        .where((eb) => eb('notices.type', '<>', 'dose_due').or('doses.status', '=', 'pending'))
         .orderBy('notices.createdAt', 'desc')
         .orderBy('doses.scheduledAt', 'desc')
         .orderBy('notices.id', 'desc')
@@ -44,7 +53,7 @@ export async function noticeRoutes(app: App, services: Services): Promise<void> 
   app.post(
     '/notices/acknowledge',
     {
-      config: { access: 'consenting' },
+      config: { access: 'consentingOrPhone' },
       schema: {
         summary: "Mark notices as seen. Ids that aren't the caller's are ignored",
         body: acknowledgementSchema,
@@ -56,7 +65,7 @@ export async function noticeRoutes(app: App, services: Services): Promise<void> 
         .updateTable('notices')
         .set({ acknowledgedAt: clock.now() })
         .where(isAmong('id', request.body.ids))
-        .where('caregiverId', '=', caregiverOf(request).id)
+        .where(isFor(callerOf(request)))
         .where('acknowledgedAt', 'is', null)
         .execute();
       return reply.status(204).send();

@@ -4,7 +4,8 @@ import { type RawBuilder, sql } from 'kysely';
 /** What `Announcer.notices` needs of a new notice. It must survive a trip through JSON. */
 export interface WrittenNotice {
   id: number;
-  caregiverId: string | null;
+  /** The caregiver's id or, for a relative's phone, the relative's. */
+  recipient: string;
 }
 
 interface Cause {
@@ -29,7 +30,7 @@ export function noticesToCaregivers({ type, now, about, by = null }: Cause) {
     from (${about}) as about join circle_members using (relative_id)
     for key share of circle_members
     on conflict do nothing
-    returning id, caregiver_id, dose_id`;
+    returning id, caregiver_id as recipient, dose_id`;
 }
 
 /** The same for the relative's phone. */
@@ -41,7 +42,7 @@ export function noticesToPhones({ type, now, about }: Cause) {
     where devices.revoked_at is null
     for key share of devices
     on conflict do nothing
-    returning id, caregiver_id, dose_id`;
+    returning id, relative_id as recipient, dose_id`;
 }
 
 /** The `about` for the doses in a table expression. */
