@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { HOUR, timeBetween } from './durations.ts';
 import {
   date,
   id,
@@ -52,16 +53,24 @@ export const plannedDoseSchema = doseSchema
   .extend({ notes: z.string().nullable() });
 export type PlannedDose = z.output<typeof plannedDoseSchema>;
 
+const FURTHEST_FROM_UTC = 14 * HOUR;
+
 /** What the relative's screen showed at the tap, in case the plan has changed since. */
-export const shownDoseSchema = z.object({
-  medicationId: id,
-  scheduledAt: instant,
-  localDate: date,
-  localTime: wallTime,
-  name: medicationName,
-  doseText,
-  missedAfterMin: z.int().min(MISSED_AFTER_MIN.least).max(MISSED_AFTER_MIN.most),
-});
+export const shownDoseSchema = z
+  .object({
+    medicationId: id,
+    scheduledAt: instant,
+    localDate: date,
+    localTime: wallTime,
+    name: medicationName,
+    doseText,
+    missedAfterMin: z.int().min(MISSED_AFTER_MIN.least).max(MISSED_AFTER_MIN.most),
+  })
+  .refine(
+    ({ scheduledAt, localDate, localTime }) =>
+      Math.abs(timeBetween(scheduledAt, `${localDate}T${localTime}Z`)) <= FURTHEST_FROM_UTC,
+    { path: ['scheduledAt'], error: 'No time zone has that date and time at this instant.' },
+  );
 export type ShownDose = z.output<typeof shownDoseSchema>;
 
 export const confirmationSchema = z.object({

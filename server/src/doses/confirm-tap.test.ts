@@ -101,6 +101,16 @@ test('a replaced phone learns nothing of a later dose by backdating a tap', asyn
   expect(await tap(family, '2027-03-01T05:00:00Z')).toMatchObject({ status: 401 });
 });
 
+test("a tap can't pass off tomorrow's dose as due today", async () => {
+  const { clock, relativePhone, dosesOn } = await familyWithDoseAt(NINE);
+  await clock.advanceTo(NINE);
+  const [tomorrows] = await dosesOn('2027-03-02');
+
+  await expect(relativePhone.confirm({ ...tomorrows, scheduledAt: NINE }, NINE)).rejects.toThrow(
+    'invalid_input',
+  );
+});
+
 test("a stranger's tap that shares a statement with the real one learns nothing", async () => {
   const family = await familyWithDoseAt(NINE);
   const others = await createFamily(family.server);

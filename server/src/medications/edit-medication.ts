@@ -22,13 +22,15 @@ export async function editMedication(
   const { id, relativeId, version = medication.version, stockCount, ...fields } = input;
   const edits = stockCount === undefined ? fields : { ...fields, stockCount };
 
-  if (version !== medication.version) {
-    const isRepeat = isDeepStrictEqual({ ...medication, ...edits }, { ...medication });
-    if (isRepeat) return medication;
-    throw changedMeanwhile();
-  }
-  await checkStepsApart(change.db, { ...medication, ...edits });
-  if (stockCount === undefined) return changeMedication(change, medication, edits);
+  const edited = { ...medication, ...edits };
+  const isStale = version !== medication.version;
+  // A count is news even if it matches the last one, unless this save is a repeat.
+  const isRecount = stockCount !== undefined && !isStale;
+  if (!isRecount && isDeepStrictEqual(edited, { ...medication })) return medication;
+  if (isStale) throw changedMeanwhile();
+
+  await checkStepsApart(change.db, edited);
+  if (!isRecount) return changeMedication(change, medication, edits);
 
   await change.db.deleteFrom('notices').where('medicationId', '=', medication.id).execute();
   const recount = { stockCountedAt: change.now, refillNoticed: false };
