@@ -1,10 +1,13 @@
-import { act } from '@testing-library/react-native';
-
 import { moveClocks, newFamily, openCaregiverPhone } from '../../../test/kit';
 import { shareSummary, takeTenAndMissTwo } from '../../../test/visits';
 
 const openSummary = (family, options) =>
   openCaregiverPhone(family, { path: '/summary', ...options });
+
+/** Its news refreshes a screen whatever the screen itself does. */
+function silenceLiveConnection({ server }) {
+  server.WebSocket = jest.fn(() => ({ close: jest.fn() }));
+}
 
 test('with no due doses, adherence is a dash', async () => {
   const phone = await openSummary(await newFamily());
@@ -27,12 +30,10 @@ test('in Spanish, 10 taken, 2 missed and 1 skipped are 83%, with the skipped one
 
 test('left open overnight, the last 30 days move by a day', async () => {
   const family = await newFamily({ timeZone: 'Europe/Madrid' });
-  const phone = await openSummary(family);
+  const phone = await openSummary(family, { prepare: silenceLiveConnection });
   await phone.findByText('Jan 31, 2027 – Mar 1, 2027');
 
-  // Without the server's jobs, whose news would refresh the summary anyway.
-  family.clock.set('2027-03-01T23:00:00Z');
-  await act(phone.services.clock.tick);
+  await moveClocks(family.server, '2027-03-01T23:00:00Z');
 
   expect(await phone.findByText('Feb 1, 2027 – Mar 2, 2027')).toBeOnTheScreen();
 });
