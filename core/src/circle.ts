@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { sentId, sentInstant } from './fields.ts';
+import { password } from './accounts.ts';
+import { id, sentId, sentInstant } from './fields.ts';
 
 export const memberSchema = z.object({
   id: sentId,
@@ -18,5 +19,8 @@ export const circleSchema = z.object({
   openInvitations: z.number(),
 });
 export type Circle = z.output<typeof circleSchema>;
+
+export const handOverSchema = z.object({ memberId: id, password });
+export type HandOver = z.output<typeof handOverSchema>;
 
 export const alertChoicesSchema = z.object({ mutesTaken: z.boolean() });

@@ -38,11 +38,11 @@ export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
     },
     control: {
       title: 'You decide',
-      text: 'It stays until it is deleted. In More you can export it, withdraw your consent, and delete the data of the relatives that you added. Their name, time zone and phone stay until you remove them. Deleting one medication keeps its history.',
+      text: 'It stays until it is deleted. In More you can export it, withdraw your consent, and delete the data of the relatives whose care circles you own. Their name, time zone and phone stay until you remove them. Deleting one medication keeps its history.',
     },
     account: {
       title: 'Your account',
-      text: 'The server keeps your name, e-mail address, phone number, language and time zone, what it needs to check your sign-in, and an address for sending alerts to each phone. Your password is kept only as a hash. Your care circles see your name and e-mail address, and the mail service that sends your codes sees the address. The phones of the relatives that you added show your name.',
+      text: 'The server keeps your name, e-mail address, phone number, language and time zone, what it needs to check your sign-in, and an address for sending alerts to each phone. Your password is kept only as a hash. Your care circles see your name and e-mail address, and the mail service that sends your codes sees the address. If you own a circle, the phone of that relative shows your name.',
     },
     crashes: {
       title: 'Crash reports',
@@ -76,11 +76,11 @@ export const PRIVACY_TEXT: Record<Language, Record<PrivacyTopic, Passage>> = {
     },
     control: {
       title: 'Tú decides',
-      text: 'Los datos se conservan hasta que se eliminan. En Más puedes exportarlos, retirar tu consentimiento y eliminar los de los familiares que añadiste. Su nombre, zona horaria y teléfono se conservan hasta que los quites. Eliminar un medicamento conserva su historial.',
+      text: 'Los datos se conservan hasta que se eliminan. En Más puedes exportarlos, retirar tu consentimiento y eliminar los de los familiares de cuyo círculo eres titular. Su nombre, zona horaria y teléfono se conservan hasta que los quites. Eliminar un medicamento conserva su historial.',
     },
     account: {
       title: 'Tu cuenta',
-      text: 'El servidor guarda tu nombre, correo, número de teléfono, idioma y zona horaria, lo necesario para comprobar tu inicio de sesión y una dirección para enviar avisos a cada teléfono. De tu contraseña solo se guarda un hash. Tus círculos de cuidados ven tu nombre y tu correo, y el servicio que te envía los códigos ve tu correo. Los teléfonos de los familiares que añadiste muestran tu nombre.',
+      text: 'El servidor guarda tu nombre, correo, número de teléfono, idioma y zona horaria, lo necesario para comprobar tu inicio de sesión y una dirección para enviar avisos a cada teléfono. De tu contraseña solo se guarda un hash. Tus círculos de cuidados ven tu nombre y tu correo, y el servicio que te envía los códigos ve tu correo. Si eres titular de un círculo, el teléfono de ese familiar muestra tu nombre.',
     },
     crashes: {
       title: 'Informes de fallos',

@@ -102,7 +102,7 @@ export function checkOwner(caregiver: Caregiver, relative: RelativeRow): void {
     throw new Refusal(
       403,
       'owner_only',
-      /* i18n */ 'Only the caregiver who added this relative can do that.',
+      /* i18n */ 'Only the owner of this care circle can do that.',
     );
   }
 }

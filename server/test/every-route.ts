@@ -185,6 +185,10 @@ const ROUTES = {
   consentingOwner: {
     'POST /invitations': telling(),
     'DELETE /relatives/{id}/invitations': at('relative'),
+    'POST /relatives/{id}/hand-over': ({ relativeId, cousin }) => ({
+      params: { id: relativeId },
+      body: { memberId: cousin.id, password },
+    }),
     'DELETE /relatives/{id}/circle/{memberId}': ({ relativeId, cousin }) => ({
       params: { id: relativeId, memberId: cousin.id },
     }),

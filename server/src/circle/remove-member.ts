@@ -18,7 +18,7 @@ export async function removeMember(
     if (!isLeaving) checkOwner(caregiver, relative);
     if (memberId === relative.caregiverId) {
       const message =
-        /* i18n */ 'The records are kept under your consent. To leave, remove this relative.';
+        /* i18n */ 'To leave, make another caregiver the owner, or remove this relative.';
       throw new Refusal(409, 'owner_stays', message);
     }
 

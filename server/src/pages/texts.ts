@@ -23,11 +23,11 @@ const en = (contact: string) => ({
     },
     {
       title: 'What is deleted',
-      text: 'Your account, and each relative that you added, with their medications, doses, appointments and readings. Their phones are unlinked, their reminders stop, and their other caregivers lose access.',
+      text: 'Your account, and each relative whose care circle you own, with their medications, doses, appointments and readings. Their phones are unlinked, their reminders stop, and their other caregivers lose access.',
     },
     {
       title: 'What stays',
-      text: "What you recorded for a relative that someone else added stays in that relative's record, without your name.",
+      text: "What you recorded in someone else's care circle stays in that relative's record, without your name.",
     },
     {
       title: 'To delete less',
@@ -55,11 +55,11 @@ const es: typeof en = (contact) => ({
     },
     {
       title: 'Qué se elimina',
-      text: 'Tu cuenta y cada familiar que añadiste, con sus medicamentos, tomas, citas y mediciones. Sus teléfonos se desvinculan, sus recordatorios dejan de sonar y las demás personas que los cuidan pierden el acceso.',
+      text: 'Tu cuenta y cada familiar de cuyo círculo eres titular, con sus medicamentos, tomas, citas y mediciones. Sus teléfonos se desvinculan, sus recordatorios dejan de sonar y las demás personas que los cuidan pierden el acceso.',
     },
     {
       title: 'Qué se conserva',
-      text: 'Lo que registraste para un familiar que añadió otra persona queda en su historial, sin tu nombre.',
+      text: 'Lo que registraste en el círculo de cuidados de otra persona queda en el historial de ese familiar, sin tu nombre.',
     },
     {
       title: 'Para eliminar menos',

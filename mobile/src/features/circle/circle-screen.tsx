@@ -41,6 +41,7 @@ function Members({ members, openInvitations }: Circle) {
   const { t } = useLingui();
   const { displayName: name, isOwner } = useRelative();
   const you = members.find(({ isYou }) => isYou);
+  const longestStanding = members.find(({ isYou }) => !isYou);
 
   return (
     <>
@@ -53,6 +54,7 @@ function Members({ members, openInvitations }: Circle) {
       {isOwner && <Invitations openCount={openInvitations} />}
       <YourAlerts />
       {you && !isOwner && <LeaveButton you={you} />}
+      {you && isOwner && longestStanding && <LeaveButton you={you} heir={longestStanding} />}
     </>
   );
 }

@@ -98,6 +98,20 @@ test('a member leaves, and nothing of the relative stays on their phone, in Span
   expect(await pablo.get('/relatives')).toEqual([]);
 });
 
+test('the owner leaves, after being told who takes over', async () => {
+  const family = await newFamily();
+  const pablo = await family.addSibling();
+  const phone = await openCaregiverPhone(family, { path: '/circle' });
+
+  await phone.press('Leave this circle');
+  expect(await phone.findByText(/^Pablo becomes the owner/)).toBeOnTheScreen();
+  await phone.type('Your password', family.caregiver.password);
+  await phone.press('Leave');
+
+  expect(await phone.findByText("You left Carmen's care circle")).toBeOnTheScreen();
+  expect(await pablo.get('/relatives')).toMatchObject([{ isOwner: true }]);
+});
+
 test('a member is offered no way to invite or remove', async () => {
   const family = await newFamily();
   await family.addSibling({ displayName: 'Ana' });

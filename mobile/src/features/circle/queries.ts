@@ -1,8 +1,9 @@
-import { circleSchema, type Member } from '@companion/core/circle';
+import { circleSchema, type HandOver, type Member } from '@companion/core/circle';
 import { issuedCodeSchema } from '@companion/core/link-codes';
 import type { Relative } from '@companion/core/relatives';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { noAnswer } from '@/api/client';
 import { relativeKey, relativesKey, useRefreshRelative } from '@/api/query-keys';
 import { useApi } from '@/api/use-api';
 import { useRelative } from '@/features/relatives/current-relative';
@@ -45,7 +46,10 @@ export function useLeave(you: Member, onLeft: () => void) {
   const { id } = useRelative();
 
   return useMutation({
-    mutationFn: () => api.delete(`/relatives/${id}/circle/${you.id}`),
+    mutationFn: (handOver: HandOver | null) =>
+      handOver
+        ? api.post(`/relatives/${id}/hand-over`, noAnswer, handOver)
+        : api.delete(`/relatives/${id}/circle/${you.id}`),
     onSuccess() {
       onLeft();
       queryClient.setQueryData<Relative[]>(relativesKey, (known) =>

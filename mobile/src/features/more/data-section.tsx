@@ -57,7 +57,7 @@ function OwnerOnlyNote({ name }: { name: string }) {
   const { t } = useLingui();
   return (
     <Text variant="detail" tone="quiet">
-      {t`Only the caregiver who added ${name} can delete their data. You can leave from Care circle.`}
+      {t`Only the owner of ${name}'s care circle can delete their data. You can leave from Care circle.`}
     </Text>
   );
 }

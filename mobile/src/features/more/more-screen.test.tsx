@@ -16,6 +16,6 @@ test("a member isn't offered the deletion of the relative's data, and is told wh
   const { token } = await family.addSibling();
   const phone = await openPhone(family.server, { token, path: '/more' });
 
-  expect(await phone.findByText(/Only the caregiver who added Carmen/)).toBeOnTheScreen();
+  expect(await phone.findByText(/Only the owner of Carmen's care circle/)).toBeOnTheScreen();
   expect(phone.queryByRole('button', { name: /(Delete|Remove) Carmen/ })).toBeNull();
 });

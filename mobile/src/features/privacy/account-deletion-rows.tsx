@@ -52,7 +52,7 @@ export function DeleteAccountRow() {
       icon={Trash}
       label={t`Delete account`}
       question={t`Delete your account?`}
-      text={t`Your account and the relatives that you added are deleted, and their phones are unlinked. Health card photos and calendar events leave this phone.`}
+      text={t`Your account and the relatives whose care circles you own are deleted, and their phones are unlinked. Health card photos and calendar events leave this phone.`}
       confirmLabel={t`Delete for good`}
       onConfirm={confirm}
     >
