@@ -7,7 +7,7 @@ export function openMedications(family, language = 'en') {
 /** The empty form, with a name and a dose typed in. */
 export async function startMedication(family, name, doseText, language = 'en') {
   const phone = await openMedications(family, language);
-  await phone.press(/^(Add a|Añadir)/);
+  await phone.press(/^(Add a|Añadir).* medica/);
   await phone.type(/^(Name|Nombre)$/, name);
   await phone.type(/^(Dose|Dosis)$/, doseText);
   return phone;
