@@ -9,14 +9,19 @@ const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 export function startExpo(
   workspace: 'mobile' | 'preview',
-  { port, apiUrl }: { port: string; apiUrl: string },
+  { port, apiUrl, isRelease }: { port: string; apiUrl: string; isRelease?: boolean },
   options: Pick<SpawnOptions, 'stdio'>,
 ) {
   const reach = workspace === 'mobile' ? '--dev-client' : '--localhost';
-  return spawn(process.execPath, [expoCli, 'start', reach, '--port', port], {
+  const mode = isRelease ? ['--no-dev', '--minify'] : [];
+  return spawn(process.execPath, [expoCli, 'start', reach, ...mode, '--port', port], {
     ...options,
     cwd: path.join(import.meta.dirname, '..', workspace),
-    env: { ...process.env, NODE_ENV: 'development', EXPO_PUBLIC_API_URL: apiUrl },
+    env: {
+      ...process.env,
+      NODE_ENV: isRelease ? 'production' : 'development',
+      EXPO_PUBLIC_API_URL: apiUrl,
+    },
   });
 }
 
