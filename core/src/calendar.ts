@@ -58,5 +58,5 @@ function wallClockOf(moment: Moment, timeZone: string): string {
     });
   wallClocks.set(timeZone, wallClock);
   const [day, month, year, hour, minute] = wallClock.format(new Date(moment)).split(/\D+/);
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  return `${[year, month, day].join('-')}T${[hour, minute].join(':')}`;
 }

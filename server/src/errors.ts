@@ -19,7 +19,7 @@ function refusalFor(error: FastifyError): Refusal {
   const [issue] = error.validation ?? [];
   if (issue) {
     const field = issue.instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
-    return new Refusal(400, 'invalid_input', `${field}: ${issue.message}`, { field });
+    return new Refusal(400, 'invalid_input', [field, issue.message].join(': '), { field });
   }
   if (error.statusCode === 413) {
     return new Refusal(413, 'too_large', /* i18n */ 'This is too large to send.');
