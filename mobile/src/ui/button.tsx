@@ -5,6 +5,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { radius, space, useTheme, type Colors, type TextTone } from './theme';
 import { Touchable } from './touchable';
+import { useIsCramped } from './use-is-cramped';
 
 type Variant = 'primary' | 'secondary' | 'quiet' | 'danger' | 'quietDanger';
 
@@ -38,6 +39,7 @@ export function Button({
 }: Props) {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const isCramped = useIsCramped();
   const { text, fill, edge } = looks[variant];
 
   function press() {
@@ -59,7 +61,7 @@ export function Button({
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[text]} />}
-      {icon && !busy && <Icon icon={icon} tone={text} />}
+      {icon && !busy && !isCramped && <Icon icon={icon} tone={text} />}
       <Text variant="strong" tone={text} center style={styles.label}>
         {label}
       </Text>

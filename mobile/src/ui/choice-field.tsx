@@ -25,6 +25,8 @@ export function ChoiceField<Values extends FieldValues>({
 }: Props<Values>) {
   const { value, onChange, focusRef, error } = useField(control, name);
   const choose = (choice: Choice) => onChange(optional && choice === value ? null : choice);
+  // An even number of chips stands in two columns.
+  const minWidth = options.length % 2 === 0 ? '48%' : undefined;
 
   return (
     <Field label={label} hint={hint} error={error} focusRef={focusRef}>
@@ -39,6 +41,7 @@ export function ChoiceField<Values extends FieldValues>({
               spokenLabel={option.spokenLabel}
               selected={option.value === value}
               onPress={() => choose(option.value)}
+              style={{ flexGrow: 1, minWidth }}
             />
           ))}
         </Wrap>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconBadge } from './icon-badge';
 import { Text } from './text';
 import { space, type Tone } from './theme';
+import { useIsCramped } from './use-is-cramped';
 
 type Props = {
   icon: LucideIcon;
@@ -15,8 +16,10 @@ type Props = {
 };
 
 export function EmptyState({ icon, title, text, tone, children }: Props) {
+  const paddingHorizontal = useIsCramped() ? 0 : space.lg;
+
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, { paddingHorizontal }]}>
       <IconBadge icon={icon} tone={tone} size={72} />
       <View style={styles.words}>
         <Text variant="title" center>
@@ -39,7 +42,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.lg,
-    paddingHorizontal: space.md,
     paddingVertical: space.xxl,
   },
   words: { alignSelf: 'stretch', gap: space.sm, marginBottom: space.xs },

@@ -8,6 +8,7 @@ import { IconBadge } from './icon-badge';
 import { Text } from './text';
 import { space, useTheme } from './theme';
 import { Touchable } from './touchable';
+import { useIsCramped } from './use-is-cramped';
 
 type Props = {
   title: string;
@@ -18,7 +19,8 @@ type Props = {
   /** More lines under the detail. */
   children?: ReactNode;
   onPress?: () => unknown;
-  chevron?: boolean;
+  /** The arrow at the end of a row that can be pressed. */
+  chevron?: LucideIcon | false;
   danger?: boolean;
   /** Makes the row one choice among several, ticked when true. */
   selected?: boolean;
@@ -34,7 +36,7 @@ export function Row(props: Props) {
       aria-checked={selected}
       onPress={() => onPress()}
     >
-      <RowContent chevron={selected === undefined} {...props} />
+      <RowContent chevron={selected === undefined && ChevronRight} {...props} />
     </Touchable>
   );
 }
@@ -51,13 +53,13 @@ function RowContent({
   selected,
 }: Props) {
   const { colors } = useTheme();
-  const { fontScale, width } = useWindowDimensions();
-  const hasRoomForIcon = width / fontScale > NARROW_PHONE;
+  const { fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
 
   return (
     <View style={styles.row}>
       <View style={[styles.divider, { backgroundColor: colors.line }]} />
-      {icon && hasRoomForIcon && <IconBadge icon={icon} tone={danger ? 'danger' : 'brand'} />}
+      {icon && !isCramped && <IconBadge icon={icon} tone={danger ? 'danger' : 'brand'} />}
       {leading}
       <View style={styles.body}>
         <View style={[styles.words, { flexBasis: WORDS_WIDTH * fontScale }]}>
@@ -70,7 +72,7 @@ function RowContent({
         {typeof trailing === 'string' ? <Detail>{trailing}</Detail> : trailing}
       </View>
       {selected && <Icon icon={Check} tone="brand" size={22} />}
-      {chevron && <Icon icon={ChevronRight} tone="quiet" />}
+      {chevron && !isCramped && <Icon icon={chevron} tone="quiet" />}
     </View>
   );
 }
@@ -85,8 +87,6 @@ function Detail({ children }: { children: string }) {
 
 // The trailing part drops below the words rather than leave them less room than this.
 const WORDS_WIDTH = 120;
-// On a narrow phone, or with large text, the icon gives way so that long words aren't split.
-const NARROW_PHONE = 320;
 
 const styles = StyleSheet.create({
   row: {

@@ -8,9 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { MAX_CONTENT_WIDTH, radius, space, useTheme } from './theme';
-
-// The title shares its line with the close button, and is often one long drug name.
-const MAX_TITLE_SCALE = 1.4;
+import { useIsCramped } from './use-is-cramped';
 
 type Props = { visible: boolean; title: string; onClose: () => void; children: ReactNode };
 
@@ -18,6 +16,7 @@ export function Sheet({ visible, title, onClose, children }: Props) {
   const { t } = useLingui();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isCramped = useIsCramped();
 
   return (
     <Modal
@@ -49,8 +48,8 @@ export function Sheet({ visible, title, onClose, children }: Props) {
             alwaysBounceVertical={false}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >
-            <View style={styles.header}>
-              <Text variant="title" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={styles.title}>
+            <View style={isCramped ? styles.titleBelowClose : styles.header}>
+              <Text variant="title" style={isCramped ? styles.wideTitle : styles.title}>
                 {title}
               </Text>
               <IconButton icon={X} label={t`Close`} tone="neutral" filled onPress={onClose} />
@@ -76,5 +75,7 @@ const styles = StyleSheet.create({
   },
   content: { gap: space.md, padding: space.lg },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  titleBelowClose: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
+  wideTitle: { alignSelf: 'stretch' },
   title: { flex: 1, minWidth: 0, alignSelf: 'center' },
 });

@@ -7,8 +7,8 @@ type Props = TextProps & { variant?: Variant; tone?: TextTone; center?: boolean 
 // iOS scales text up to 3.6 times, at which one word of a heading is wider than the screen.
 const MAX_HEADING_SCALES: Partial<Record<Variant, number>> = {
   largeTitle: 1.4,
-  title: 2,
-  heading: 2,
+  title: 1.7,
+  heading: 1.85,
 };
 
 export function Text({ variant = 'body', tone = 'ink', center, style, ...props }: Props) {

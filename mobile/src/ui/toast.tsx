@@ -13,7 +13,7 @@ type ShowToast = (text: string, tone?: Message['tone']) => void;
 
 const MS_TO_NOTICE = 3000;
 const MS_TO_READ_A_CHARACTER = 60;
-const CLEAR_OF_TAB_BAR = 80;
+const CLEAR_OF_TABS_AND_ADD = 140;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -54,7 +54,7 @@ function Toast({ text, tone }: Message) {
       style={[
         styles.toast,
         {
-          bottom: insets.bottom + CLEAR_OF_TAB_BAR,
+          bottom: insets.bottom + CLEAR_OF_TABS_AND_ADD,
           backgroundColor: failed ? colors.danger : colors.ink,
         },
       ]}

@@ -34,10 +34,14 @@ export function stallHealthData({ server }) {
     url.includes('relativeId=') ? new Promise(() => undefined) : fetch(url, init);
 }
 
-export function failHealthData({ server }) {
+export function failHealthData({ server, push }) {
   const { fetch } = server;
-  server.fetch = (url, init) =>
-    url.includes('relativeId=') ? Promise.reject(new TypeError('Failed')) : fetch(url, init);
+  const failure = { code: 'server_error', message: 'Something went wrong on the server.' };
+  server.fetch = async (url, init) =>
+    url.includes('relativeId=')
+      ? new Response(JSON.stringify(failure), { status: 500 })
+      : fetch(url, init);
+  push.grant();
 }
 
 /** Time passes, and Carmen takes what falls due. The sample family's day stands at 07:55. */

@@ -7,10 +7,8 @@ import { inLanguage } from './translate.ts';
 const CONTROLS = '[role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
 
 /** A page the size of a phone, which is a new phone at each visit. */
-export async function newPhonePage(browser, { width, height, colorScheme, textScale }) {
-  const viewport = { width, height };
+export async function newPhonePage(browser, { colorScheme, textScale }) {
   const page = await newPreviewPage(browser, {
-    viewport,
     colorScheme,
     timezoneId: 'Europe/Madrid',
   });

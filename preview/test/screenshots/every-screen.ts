@@ -39,7 +39,6 @@ async function saveWhole(page, file, { width, height, textScale }) {
   await page.evaluate(scaleText, textScale);
   await page.screenshot({ path: file });
   const flaws = await page.evaluate(findFlaws);
-  await page.setViewportSize({ width, height });
 
   const thisVisit = { filter: 'since-navigation' };
   const logged = (await page.consoleMessages(thisVisit)).filter(

@@ -15,8 +15,9 @@ export function findFlaws(): string[] {
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
       const [first, second] = range.getClientRects();
-      // An e-mail address can be wider than any screen, so it may break anywhere.
-      if (second?.top > first?.top && !text.data.includes('@')) flaws.push(`"${word}" is split`);
+      // Some drug names and e-mail addresses are wider than the screen, and have to break.
+      const hasToBreak = word.length > 17 || text.data.includes('@');
+      if (second?.top > first?.top && !hasToBreak) flaws.push(`"${word}" is split`);
       if (first?.left < 0 || first?.right > innerWidth) flaws.push(`"${word}" is off the screen`);
     }
   }

@@ -28,10 +28,12 @@ export function scaleText(scale: number) {
     );
     const growth = Math.min(scale, limits.find(Boolean) ?? scale);
     const { fontSize, lineHeight } = getComputedStyle(text);
-    // The system draws a screen's header at a fixed size, which is largest on Android.
-    const isHeader = components.some(({ name }) => name === 'HeaderTitle');
-    text.style.fontSize = isHeader ? '20px' : `calc(${growth} * ${fontSize})`;
+    text.style.fontSize = `calc(${growth} * ${fontSize})`;
     text.style.lineHeight = `calc(${growth} * ${lineHeight})`;
+    // The system draws a screen's header at a fixed size, which is largest on Android.
+    if (components.some(({ name }) => name === 'HeaderTitle')) {
+      text.style.font = '700 20px Roboto, sans-serif';
+    }
     text.dataset.scaled = '';
   }
 }

@@ -32,6 +32,7 @@ export async function openStudio() {
       const page = idlePages.get(look).pop() ?? (await newPhonePage(browser, look));
       const phone = phoneOn(page, { previewUrl: preview.url, server, language: look.language });
       try {
+        await page.setViewportSize({ width: look.width, height: look.height });
         await play(scenes[name], stage, phone);
         await page.waitForTimeout(SETTLING_MS);
         await page.evaluate(scaleText, look.textScale);

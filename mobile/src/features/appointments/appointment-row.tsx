@@ -1,7 +1,6 @@
 import type { Appointment } from '@companion/core/appointments';
 import { daysBetween, localDateOf, weekdayOf } from '@companion/core/calendar';
 import { useRouter } from 'expo-router';
-import { useWindowDimensions } from 'react-native';
 
 import { useRelative } from '@/features/relatives/current-relative';
 import { DateBadge } from '@/ui/date-badge';
@@ -9,9 +8,7 @@ import type { Format } from '@/ui/format';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useFormat } from '@/ui/use-format';
-
-/** With larger text, the badge would leave too little room for a title's words. */
-const LARGEST_TEXT_WITH_BADGE = 1.5;
+import { useIsCramped } from '@/ui/use-is-cramped';
 
 export function AppointmentRow({ appointment, now }: { appointment: Appointment; now: Date }) {
   const router = useRouter();
@@ -20,7 +17,7 @@ export function AppointmentRow({ appointment, now }: { appointment: Appointment;
   const { id, title, place, startAt } = appointment;
   const date = localDateOf(startAt, timeZone);
   const today = localDateOf(now, timeZone);
-  const hasBadge = useWindowDimensions().fontScale <= LARGEST_TEXT_WITH_BADGE;
+  const hasBadge = !useIsCramped();
   const day = hasBadge ? dayBesideBadge(date, today, format) : format.day(date, today);
 
   return (

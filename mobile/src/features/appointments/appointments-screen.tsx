@@ -8,6 +8,7 @@ import { HealthGate } from '@/features/navigation/health-gate';
 import { useRelative } from '@/features/relatives/current-relative';
 import { useZoneHint } from '@/features/relatives/use-zone-hint';
 import { RelativeSwitch } from '@/features/relatives/relative-switch';
+import type { AddAction } from '@/ui/add-button';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -29,18 +30,21 @@ export function AppointmentsScreen() {
 
 function Appointments() {
   const { t } = useLingui();
+  const router = useRouter();
   const now = useNow();
   const zoneHint = useZoneHint();
   const query = useAppointments();
   const all = query.data ?? [];
   const coming = all.filter((appointment) => isComing(appointment, now));
   const past = all.filter((appointment) => !isComing(appointment, now)).reverse();
+  const add = { label: t`Add an appointment`, onPress: () => router.push('/appointment/new') };
 
   return (
     <TabScreen
       title={t`Appointments`}
       subtitle={zoneHint}
       trailing={<RelativeSwitch />}
+      add={all.length > 0 ? add : undefined}
       query={query}
       list={{
         sections: [
@@ -51,7 +55,7 @@ function Appointments() {
         renderRow: (appointment) => <AppointmentRow appointment={appointment} now={now} />,
       }}
     >
-      <Loaded query={query}>{() => (all.length > 0 ? <AddButton /> : <NoAppointments />)}</Loaded>
+      <Loaded query={query}>{() => all.length === 0 && <NoAppointments add={add} />}</Loaded>
       {past.length > 0 && coming.length === 0 && (
         <Banner text={t`No appointments are coming up.`} />
       )}
@@ -59,7 +63,7 @@ function Appointments() {
   );
 }
 
-function NoAppointments() {
+function NoAppointments({ add }: { add: AddAction }) {
   const { t } = useLingui();
   const name = useRelative().displayName;
   return (
@@ -68,19 +72,7 @@ function NoAppointments() {
       title={t`No appointments yet`}
       text={t`${name}'s phone shows each appointment on its day, with a reminder the evening before.`}
     >
-      <AddButton />
+      <Button icon={Plus} {...add} />
     </EmptyState>
-  );
-}
-
-function AddButton() {
-  const { t } = useLingui();
-  const router = useRouter();
-  return (
-    <Button
-      icon={Plus}
-      label={t`Add an appointment`}
-      onPress={() => router.push('/appointment/new')}
-    />
   );
 }

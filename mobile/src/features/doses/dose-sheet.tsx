@@ -7,8 +7,9 @@ import { useState } from 'react';
 
 import { useRelative } from '@/features/relatives/current-relative';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { Column } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { RowGroup } from '@/ui/row-group';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useFormat } from '@/ui/use-format';
@@ -32,14 +33,15 @@ export function DoseSheet({ dose, now, onClose }: Props) {
 
   return (
     <Sheet visible title={dose.name} onClose={onClose}>
-      <Card>
-        <Column gap="xxs">
-          <Text variant="strong">{dose.doseText}</Text>
-          <Text>{due}</Text>
-        </Column>
-        <DosePill dose={dose} now={now} />
-        {!!answeredBy && <Text tone="quiet">{answeredBy}</Text>}
-      </Card>
+      <RowGroup>
+        <Row title={dose.doseText} detail={due} trailing={<DosePill dose={dose} now={now} />}>
+          {!!answeredBy && (
+            <Text variant="detail" tone="quiet">
+              {answeredBy}
+            </Text>
+          )}
+        </Row>
+      </RowGroup>
       <Answers dose={dose} now={now} onClose={onClose} />
     </Sheet>
   );

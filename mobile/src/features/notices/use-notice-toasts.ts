@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useToast } from '@/ui/toast';
@@ -9,6 +10,8 @@ export function useNoticeToasts(): void {
   const notices = useNotices().data;
   const acknowledge = useAcknowledge();
   const toast = useToast();
+  // Today, where the app also begins, has a banner for each alert.
+  const areAlertsInView = ['/', '/today'].includes(usePathname());
   const shown = useRef(new Set<number>());
 
   useEffect(() => {
@@ -16,10 +19,12 @@ export function useNoticeToasts(): void {
     const fresh = notices.filter(({ id, isNews }) => isNews && !shown.current.has(id));
     for (const { id } of fresh) shown.current.add(id);
 
-    const weightiest = fresh.filter(isAlert).at(-1) ?? fresh.at(-1);
-    if (weightiest) toast(weightiest.title, isAlert(weightiest) ? 'danger' : 'success');
+    const alert = fresh.filter(isAlert).at(-1);
+    const latest = fresh.at(-1);
+    if (alert && !areAlertsInView) toast(alert.title, 'danger');
+    if (latest && !alert) toast(latest.title);
 
     const passing = notices.filter((notice) => !isAlert(notice));
     if (passing.length > 0) acknowledge(passing);
-  }, [acknowledge, notices, toast]);
+  }, [acknowledge, areAlertsInView, notices, toast]);
 }

@@ -2,7 +2,6 @@ import { DISCLAIMER } from '@companion/core/disclaimer';
 import { useLingui } from '@lingui/react/macro';
 import { useRouter } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
-import Plus from 'lucide-react-native/icons/plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 
@@ -10,7 +9,6 @@ import { useServices } from '@/device/services';
 import { HealthGate } from '@/features/navigation/health-gate';
 import { RelativeSwitch } from '@/features/relatives/relative-switch';
 import { useZoneHint } from '@/features/relatives/use-zone-hint';
-import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Wrap } from '@/ui/layout';
 import { Loaded } from '@/ui/loaded';
@@ -52,12 +50,8 @@ function Readings() {
     <TabScreen
       title={t`Readings`}
       subtitle={zoneHint}
-      trailing={
-        <>
-          <RelativeSwitch />
-          <Button icon={Plus} label={t`Add`} spokenLabel={t`Add a reading`} onPress={add} />
-        </>
-      }
+      trailing={<RelativeSwitch />}
+      add={{ label: t`Add a reading`, onPress: add }}
       query={recent}
       list={{ ...readingRows, sections: [section], footer: <Disclaimer /> }}
     >

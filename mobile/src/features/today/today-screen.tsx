@@ -21,7 +21,7 @@ import { useFormat } from '@/ui/use-format';
 import { useNow } from '@/ui/use-now';
 
 import { DayDoses } from './day-doses';
-import { isOutdated } from './verdict';
+import { isOutdated, recentlyMissed } from './verdict';
 import { VerdictBanner } from './verdict-banner';
 
 export function TodayScreen() {
@@ -42,6 +42,8 @@ function Today() {
   const query = useRecentDoses();
   const { data: recent, refetch } = query;
   const isEmpty = useMedications().data?.length === 0 && !recent?.doses.length;
+  // Then every lesser banner gives way, so that the doses stay on the first screenful.
+  const hasMissed = !!recent && recentlyMissed(recent, now).length > 0;
 
   const needsNews = recent !== undefined && isOutdated(recent, { now, today });
   useEffect(() => {
@@ -54,9 +56,9 @@ function Today() {
         <VerdictBanner query={query} recent={recent} now={now} today={today} />
       )}
       <HoldBanner />
-      <UnseenAlerts />
-      <PhoneWatch />
-      <NotificationsBanner />
+      <UnseenAlerts folded={hasMissed} />
+      <PhoneWatch folded={hasMissed} />
+      {!hasMissed && <NotificationsBanner />}
       {isEmpty ? (
         <NoMedications />
       ) : (
@@ -64,6 +66,7 @@ function Today() {
           {(loaded) => <DayDoses recent={loaded} now={now} today={today} />}
         </Loaded>
       )}
+      {hasMissed && <NotificationsBanner />}
       <NextAppointment />
       <LatestReadings />
     </TabScreen>

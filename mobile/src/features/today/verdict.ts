@@ -28,12 +28,10 @@ export function isOutdated({ date, fetchedAt, doses }: RecentDoses, { now, today
 }
 
 export function verdictOf(recent: RecentDoses, present: Present, isInTouch: boolean): Verdict {
-  const { doses, fetchedAt } = recent;
+  const { doses } = recent;
   const { now } = present;
 
-  const missed = doses.filter(
-    (dose) => wasUnconfirmed(dose, fetchedAt) && timeBetween(dose.scheduledAt, now) < DAY,
-  );
+  const missed = recentlyMissed(recent, now);
   if (missed.length > 0) return { kind: 'missed', doses: missed };
 
   if (!isInTouch || isOutdated(recent, present)) {
@@ -41,6 +39,12 @@ export function verdictOf(recent: RecentDoses, present: Present, isInTouch: bool
     return { kind: 'unknown', maybeMissed };
   }
   return progressOf(doses.filter(isExpected), present);
+}
+
+export function recentlyMissed({ doses, fetchedAt }: RecentDoses, now: Date): Dose[] {
+  return doses.filter(
+    (dose) => wasUnconfirmed(dose, fetchedAt) && timeBetween(dose.scheduledAt, now) < DAY,
+  );
 }
 
 // The server marks a dose missed up to a minute after its deadline.

@@ -3,7 +3,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { RowGroup } from '@/ui/row-group';
 
@@ -42,8 +41,7 @@ export function MedicationFields({ form, continuesId }: Props) {
           <Row
             title={t`More options`}
             detail={t`Dates, notes, alerts and refills`}
-            trailing={<Icon icon={ChevronDown} tone="quiet" />}
-            chevron={false}
+            chevron={ChevronDown}
             onPress={() => setShowsAll(true)}
           />
         </RowGroup>
