@@ -34,8 +34,6 @@ export interface StandInOptions extends Pick<Server, 'fetch' | 'WebSocket'> {
   timeZone?: string;
 }
 
-export type StandIns = ReturnType<typeof createStandIns>;
-
 /** One phone. Each service also has controls and records for tests. */
 export function createStandIns(options: StandInOptions) {
   const { apiUrl, fetch, WebSocket, language = 'en', timeZone = 'Europe/Madrid' } = options;

@@ -2,8 +2,6 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { DATABASE_FOLDER, makeFolderOutOfBackups } from './private-files';
 import { takeTurns } from './sql';
 
-export type { Database, Sql, SqlValue } from './sql';
-
 export const database = takeTurns(async () => {
   await makeFolderOutOfBackups(DATABASE_FOLDER);
   const sqlite = await openDatabaseAsync('companion.db', {}, DATABASE_FOLDER);

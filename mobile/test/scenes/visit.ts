@@ -32,7 +32,7 @@ export const appointments = {
 };
 
 const glucose = [liveUntil('11:30'), open('/readings'), press('Glucose'), see('Average')];
-const pressure = [...glucose, press('Blood pressure'), see('Systolic')];
+const pressure = [...glucose, press('Blood pressure'), see('Average')];
 const newPressure = [...pressure, press('Add a reading')];
 
 export const readings = {

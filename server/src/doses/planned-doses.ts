@@ -7,7 +7,7 @@ import type { MedicationRow } from '../medications/tables.ts';
 import { dosesToCome } from './generate-doses.ts';
 import { byTime } from './schedule.ts';
 
-export const PLAN_BEHIND = DAY;
+const PLAN_BEHIND = DAY;
 export const PLAN_AHEAD = 30 * DAY;
 
 /** The doses for the relative's phone, in order: those that have rows, and those still to come. */

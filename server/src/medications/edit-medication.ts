@@ -60,7 +60,7 @@ export function differInTiming(one: MedicationRow, other: MedicationRow): boolea
   return !isDeepStrictEqual(timingSchema.parse(one), timingSchema.parse(other));
 }
 
-export function changedMeanwhile(): Refusal {
+function changedMeanwhile(): Refusal {
   const message = /* i18n */ 'Someone else changed this medication while you were editing it.';
   return new Refusal(409, 'changed_meanwhile', message);
 }

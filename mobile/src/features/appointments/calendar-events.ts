@@ -87,13 +87,6 @@ export async function removeEvent(
   await database.run('DELETE FROM calendar_events WHERE event_id = ?', [eventId]);
 }
 
-export async function relativesWithCalendarEvents({ database }: CalendarServices) {
-  const rows = await database.all<{ id: string }>(
-    'SELECT DISTINCT relative_id AS id FROM calendar_events',
-  );
-  return rows.map(({ id }) => id);
-}
-
 /** Takes a relative's events out of the calendar, if that is still allowed, and forgets them. */
 export async function forgetCalendarEvents(services: CalendarServices, relativeId: string) {
   if ((await services.calendar.permission()) === 'granted') {
