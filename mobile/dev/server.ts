@@ -11,10 +11,16 @@ interface SentRequest {
 export function createServer(real: Server, network: ReturnType<typeof createNetwork>) {
   const requests: SentRequest[] = [];
 
-  async function fetch(url: string, init?: RequestInit) {
+  function failIfOffline() {
     if (!network.online) throw new TypeError('Network request failed');
+  }
+
+  async function fetch(url: string, init?: RequestInit) {
+    failIfOffline();
     requests.push({ method: init?.method ?? 'GET', url, body: init?.body });
-    return real.fetch.call(undefined, url, init);
+    const response = await real.fetch.call(undefined, url, init);
+    failIfOffline();
+    return response;
   }
 
   class Socket extends real.WebSocket {

@@ -3,7 +3,6 @@ import type { Medication } from '@companion/core/medications';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useRouter } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { Fragment } from 'react';
 
 import { HealthGate } from '@/features/navigation/health-gate';
@@ -11,7 +10,6 @@ import { PhoneWatch } from '@/features/phone-watch/phone-watch';
 import { useRelative } from '@/features/relatives/current-relative';
 import { RelativeSwitch } from '@/features/relatives/relative-switch';
 import { useZoneHint } from '@/features/relatives/use-zone-hint';
-import { Button } from '@/ui/button';
 import { Loaded } from '@/ui/loaded';
 import { RowGroup } from '@/ui/row-group';
 import { Section } from '@/ui/section';
@@ -55,14 +53,10 @@ function Medications() {
   const today = localDateOf(now, useRelative().timeZone);
   const inStage = (stage: Stage) =>
     query.data?.filter((one) => stageOf(one, today) === stage) ?? [];
+  const add = { label: t`Add a medication`, onPress: () => router.push('/medication/new') };
 
   const current = (
     <>
-      <Button
-        icon={Plus}
-        label={t`Add a medication`}
-        onPress={() => router.push('/medication/new')}
-      />
       {CURRENT_STAGES.map((stage) => (
         <StageSection key={stage} stage={stage} medications={inStage(stage)} now={now} />
       ))}
@@ -75,6 +69,7 @@ function Medications() {
       title={t`Medications`}
       subtitle={zoneHint}
       trailing={<RelativeSwitch />}
+      add={query.data?.length ? add : undefined}
       query={query}
       list={{
         sections: [{ title: t(TITLES.ended), data: inStage('ended') }],
