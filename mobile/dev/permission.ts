@@ -15,6 +15,9 @@ export function createPermission() {
     grant: () => {
       current = 'granted';
     },
+    forgetAnswer: () => {
+      current = 'askable';
+    },
     /** The user will say no when asked, or turns it off in Settings if it was on. */
     refuse: () => {
       answer = 'blocked';

@@ -24,7 +24,7 @@ export const gettingStarted = {
   'reset-password-code': [...reset, press('Send me a code'), see('New password')],
   consent: [open('/', { as: 'withoutConsent' }), see('Not now')],
   'relative-new': [...addRelative, see('Their name')],
-  'relative-time-zone': [...addRelative, press('Madrid'), type('City or country', 'mexico')],
+  'relative-time-zone': [...addRelative, press('Madrid, Spain'), type('City or country', 'mexico')],
   link,
   'link-done': [...link, redeemShownCode, see('Linked')],
   'link-offline': [
@@ -69,7 +69,7 @@ export const more = {
   'two-factor-codes': [...setUp, typeAuthenticatorCode, press('Turn on'), see('Save these now')],
   'two-factor-on': [turnOnTwoFactor, ...twoFactor, see('Get new codes')],
   export: [...under('Export data'), see('Doses')],
-  privacy: [...under('Privacy and consent'), see('Not medical advice')],
+  privacy: [...under('Privacy and consent'), see('Privacy policy and contact')],
   'delete-health-data': [...under("Delete Carmen's health data"), see('Your password')],
   'withdraw-consent': [...under('Withdraw consent'), see('Your password')],
   'delete-account': [...under('Delete account'), see('Your password')],

@@ -60,11 +60,7 @@ export const medications = {
   'medication-mistakes': [...form, press('Every few days'), press('More options'), press('Save')],
   'medication-same-time': [...form, type('Name', 'Metformin'), type('Dose', '500 mg')],
   'medication-edit': [...furosemide, see('Which days')],
-  'medication-continue': [...metformin, press('Continue with another dose'), see('Another dose')],
-  'medication-other-days': [
-    ...furosemide,
-    press('Another dose on the other days'),
-    see('The other days'),
-  ],
+  'medication-continue': [...metformin, press('Continue with another dose'), see('Name')],
+  'medication-other-days': [...furosemide, press('Another dose on the other days'), see('Name')],
   'medication-delete': [...metformin, press('Delete medication'), see('Cancel')],
 };

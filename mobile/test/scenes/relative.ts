@@ -20,7 +20,10 @@ const fillStorage = onPhone(({ database }) => {
   database.run = database.transaction = () => Promise.reject(new Error('The disk is full'));
 });
 const refuseReminders = onPhone(({ reminders }) => reminders.refuse());
-const withoutExactAlarms = ({ reminders }) => reminders.turnOffExactAlarms();
+const withoutExactAlarms = ({ reminders }) => {
+  reminders.grant();
+  reminders.turnOffExactAlarms();
+};
 const withoutNetwork = ({ network }) => network.goOffline();
 const withSilentServer = ({ server }) => (server.fetch = () => new Promise(() => undefined));
 const holdHeader = (_, phone) => phone.hold('Carmen');
@@ -63,7 +66,7 @@ export const relative = {
   'simple-permission-exact': [
     liveUntil('11:30'),
     openAsCarmen(withoutExactAlarms),
-    press('Turn on reminders'),
+    see('Turn on reminders'),
   ],
   'simple-reading-glucose': [askForGlucoseInMmol, ...prompt, press('Type it in'), press('6')],
   'simple-reading': [...prompt, see('Type it in')],

@@ -25,8 +25,8 @@ export const openAsVisitor = (path) => open(path, { as: 'visitor' });
 export const onPhone = (change) => (_, phone) => phone.change(change);
 export const goOffline = onPhone(({ network }) => network.goOffline());
 
-export const allowNotifications = ({ push }) => push.grant();
-export const neverAsked = () => undefined;
+const allowNotifications = ({ push }) => push.grant();
+export const neverAsked = ({ push }) => push.forgetAnswer();
 
 export function stallHealthData({ server }) {
   const { fetch } = server;

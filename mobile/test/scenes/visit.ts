@@ -46,7 +46,7 @@ export const readings = {
     see('Add one and it will appear here.'),
   ],
   'readings-unit': [...glucose, press('mg/dL'), see('Glucose unit')],
-  'readings-earlier': [open('/reading/earlier'), see('Earlier readings')],
+  'readings-earlier': [open('/reading/earlier'), see('1 reading')],
   'reading-new-glucose': [...glucose, press('Add a reading'), see('Save')],
   'reading-mistake': [
     ...newPressure,
@@ -54,15 +54,9 @@ export const readings = {
     type('Diastolic', '90'),
     press('Save'),
   ],
-  'reading-correct': [openLatestReading, see('Delete reading')],
+  'reading-correct': [...glucose, press('165 mg/dL'), see('Delete reading')],
   'reading-prompts': [open('/reading-prompts'), see('Add a time')],
 };
-
-async function openLatestReading(stage, phone) {
-  const { lucia, relativeId, today } = stage;
-  const [{ id }] = await lucia.get(`/readings?relativeId=${relativeId}&from=${today}&to=${today}`);
-  await open(`/reading/${id}`)(stage, phone);
-}
 
 const card = [open('/more'), press('Health card')];
 const photo = [...card, press('Take a photo'), press('Take the photo')];

@@ -23,7 +23,8 @@ export function phoneOn(page, { previewUrl, server, language }) {
   const byText = (english) => page.getByText(inLanguage(english, language));
   const byLabel = (english) => page.getByLabel(inLanguage(english, language));
   // Screens lower in the stack are still in the page, and a sheet comes last.
-  const topmost = (found) => found.and(page.locator(':visible:not([aria-hidden=true] *)')).last();
+  const topmost = (found) =>
+    found.and(page.locator(':visible:not([aria-hidden=true] *, [inert] *)')).last();
   const controls = page.locator(CONTROLS);
 
   return {

@@ -10,6 +10,8 @@ import { LOOKS } from './studio.ts';
 const FOLDER = path.join(import.meta.dirname, '../../screenshots');
 /** Past this, a list only repeats itself. */
 const MOST_SCREENFULS = 5;
+/** A refusal that a scene asks for, and a prop of its own that wagmi-charts hands on to the DOM. */
+const EXPECTED_IN_CONSOLE = /status of 400|isTransitionEnabled/;
 
 /** Saves each scene whose name matches in both looks, and gives what is wrong with any. */
 export async function shootEveryScreen(studio, pattern: RegExp): Promise<string[]> {
@@ -37,12 +39,14 @@ async function saveWhole(page, file, { width, height, textScale }) {
   // A list draws more rows to fill the room.
   await page.waitForTimeout(200);
   await page.evaluate(scaleText, textScale);
+  // A chart's lines follow its new size a frame later.
+  await page.waitForTimeout(200);
   await page.screenshot({ path: file });
   const flaws = await page.evaluate(findFlaws);
 
   const thisVisit = { filter: 'since-navigation' };
   const logged = (await page.consoleMessages(thisVisit)).filter(
-    (message) => message.type() === 'error',
+    (message) => message.type() === 'error' && !EXPECTED_IN_CONSOLE.test(message.text()),
   );
   const errors = [
     ...logged.map((message) => message.text()),

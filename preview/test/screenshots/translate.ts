@@ -2,7 +2,12 @@ import { formatter } from '@lingui/format-po';
 import { readFileSync } from 'node:fs';
 
 const file = new URL('../../../mobile/src/locales/es.po', import.meta.url);
-const catalogue = Object.entries(formatter().parse(readFileSync(file, 'utf8')));
+const catalogue = Object.entries({
+  ...formatter().parse(readFileSync(file, 'utf8')),
+  // The app puts these together from parts.
+  'Madrid, Spain': { translation: 'Madrid, España' },
+  '1 reading': { translation: '1 medición' },
+});
 
 const withNames = (text) => text.replace('{name}', 'Carmen').replace('{memberName}', 'Pablo');
 
