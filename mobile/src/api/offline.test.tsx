@@ -42,6 +42,6 @@ test('back online, the app catches up with what happened meanwhile', async () =>
 
   await phone.goOnline();
 
-  expect(await phone.findByText("Missed: Carmen's 09:00 dose")).toBeOnTheScreen();
+  expect(await phone.findByText('09:00 dose not confirmed')).toBeOnTheScreen();
   await waitFor(() => expect(phone.queryByText(/^Offline/)).toBeNull());
 });
