@@ -1,5 +1,5 @@
 import { MINUTE, shifted } from '@companion/core/durations';
-import type { NotNull } from 'kysely';
+import { type NotNull, sql } from 'kysely';
 
 import { isAmong } from '../database/is-among.ts';
 import { describeNotice } from '../notices/describe-notice.ts';
@@ -19,7 +19,8 @@ export function createNoticeDelivery({ db, preparedDb, clock }: Services, listen
   async function send(ids: number[]) {
     if (ids.length === 0) return;
     const notices = await selectNoticeFacts(preparedDb)
-      .where(isAmong('notices.id', ids))
+      // The subquery hides the list's length, for which PostgreSQL would plan afresh each time.
+      .where(sql<boolean>`notices.id = any(array(select unnest(${ids}::bigint[])))`)
       .orderBy('notices.id')
       .execute();
 
