@@ -57,6 +57,7 @@ test('the list says who entered each reading, newest first', async () => {
   await family.relativePhone.post('/readings', { relativeId, ...glucose(103, '2027-03-30') });
 
   const phone = await openReadings(family);
+  await phone.findByText('3 readings');
 
   const [newest, middle, oldest] = await phone.findAllByRole('button', { name: /^10\d mg/ });
   expect(newest).toHaveTextContent(/103.*Today, 09:00 · by Carmen/);
