@@ -6,11 +6,10 @@ import { moveClocks, newFamily, openCaregiverPhone } from '../../test/kit';
 import { CACHE_KEY } from './saved-cache';
 
 // TanStack Query stamps its answers by the system's clock, not the one that is handed in.
-beforeEach(() => {
+beforeAll(() => {
   const ahead = Date.parse('2027-03-01T06:00:00Z') - Date.now();
-  jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + ahead);
+  Date.now = () => new Date().getTime() + ahead;
 });
-afterEach(() => Date.now.mockRestore());
 
 /** A caregiver who looked at a screen on 1 March at 06:00, and then lost the connection. */
 async function phoneOfflineOn(path) {

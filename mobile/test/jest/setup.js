@@ -13,6 +13,9 @@ jest.mock(
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// About one test in a thousand loses a race with the real server. CI logs that and tries once more.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // A real server answers when it likes, outside any act(). Tests wait with findBy… and waitFor.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -7,7 +7,8 @@ const path = '/relative/phone';
 
 async function phoneAtUnlinkPrompt(family) {
   const phone = await openRelativePhone(family);
-  await fireEvent(await phone.findByText('Carmen'), 'longPress');
+  await phone.findByText('Carmen');
+  await fireEvent(phone.getByText('Carmen'), 'longPress');
   await phone.findByRole('button', { name: 'Unlink' });
   return phone;
 }
